@@ -1,0 +1,5 @@
+export * from './analysis';
+export * from './audioFile';
+export * from './auth';
+export * from './errors';
+export * from './title';
