@@ -1,0 +1,57 @@
+import { join } from 'node:path';
+
+import {
+  CamelCasePlugin,
+  type Dialect,
+  Kysely,
+  Migrator,
+  PostgresDialect,
+  SqliteDialect,
+} from 'kysely';
+
+import { MIGRATIONS } from '../models/migrations';
+import type { Database, Tables } from '../models/tables';
+import type { Config } from './config';
+
+// Each driver is loaded only when it is used, to keep the server small.
+
+async function sqliteDialect(dataDir: string): Promise<Dialect> {
+  const { default: Sqlite } = await import('libsql');
+  const database = new Sqlite(join(dataDir, 'database.sqlite'));
+  database.exec(`
+    pragma busy_timeout = 5000;
+    pragma journal_mode = wal;
+    pragma synchronous = full;
+    pragma foreign_keys = on;
+    pragma secure_delete = on;
+  `);
+  return new SqliteDialect({ database });
+}
+
+async function postgresDialect(connectionString: string): Promise<Dialect> {
+  const { Pool, TypeOverrides, types } = await import('pg');
+  const bigintsAsNumbers = new TypeOverrides();
+  bigintsAsNumbers.setTypeParser(types.builtins.INT8, Number);
+  const pool = new Pool({
+    connectionString,
+    types: bigintsAsNumbers,
+    connectionTimeoutMillis: 10_000,
+  });
+  // A lost connection fails its query and is replaced. Unheard, the event would end the process.
+  pool.on('error', () => {}).on('connect', (client) => client.on('error', () => {}));
+  return new PostgresDialect({ pool });
+}
+
+/** Connects to PostgreSQL if it is set, else to SQLite, and brings the tables up to date. */
+export async function openDatabase({ databaseUrl, dataDir }: Config): Promise<Database> {
+  const dialect = await (databaseUrl ? postgresDialect(databaseUrl) : sqliteDialect(dataDir));
+  const db = new Kysely<Tables>({ dialect });
+  const provider = { getMigrations: async () => MIGRATIONS };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) {
+    await db.destroy();
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new Error(`the database cannot be opened (${message || code}).`, { cause: error });
+  }
+  return db.withPlugin(new CamelCasePlugin());
+}

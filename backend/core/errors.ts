@@ -1,0 +1,27 @@
+import type { ErrorCode } from '@key-and-tempo/contract';
+
+/** A refusal that the client is told about, with a message written for its user. */
+export class ApiError extends Error {
+  readonly retryAfterSec?: number;
+
+  constructor(
+    readonly errorCode: ErrorCode,
+    message: string,
+    options: ErrorOptions & { retryAfterSec?: number } = {},
+  ) {
+    super(message, options);
+    this.retryAfterSec = options.retryAfterSec;
+  }
+}
+
+export function serverBusy(cause?: unknown): ApiError {
+  return new ApiError('busy', 'The server is busy. Try again in a moment.', {
+    retryAfterSec: 5,
+    cause,
+  });
+}
+
+/** The code that Node and the database drivers put on their errors. */
+export function systemCode(error: unknown): string | undefined {
+  return (error as NodeJS.ErrnoException | undefined)?.code;
+}

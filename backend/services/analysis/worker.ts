@@ -1,0 +1,37 @@
+import { type MessagePort, receiveMessageOnPort } from 'node:worker_threads';
+
+import { createAnalyser } from '../../dsp/analyser';
+import { SAMPLE_RATE } from '../../dsp/detector';
+import { analyseFile, type Outcome } from './analyseFile';
+
+export interface Task {
+  path: string;
+  /** Any message cancels the task. Piscina's own way would end the thread and orphan ffmpeg. */
+  cancelPort: MessagePort;
+}
+
+const WARM_UP_SEC = 30;
+
+/** Analyses a pulsing chord, so that the first upload meets compiled code. */
+function warmUp(): void {
+  const second = Float32Array.from({ length: 2 * SAMPLE_RATE }, (_, index) => {
+    const time = (index >> 1) / SAMPLE_RATE;
+    const chord = [220, 262, 330].reduce((sum, hz) => sum + Math.sin(2 * Math.PI * hz * time), 0);
+    return 0.2 * Math.exp(-12 * (time % 0.5)) * (chord + Math.random() - 0.5);
+  });
+  const analyser = createAnalyser();
+  for (let count = 0; count < WARM_UP_SEC; count++) analyser.push(second);
+  analyser.finish();
+}
+
+warmUp();
+
+export async function runTask({ path, cancelPort }: Task): Promise<Outcome> {
+  const cancel = new AbortController();
+  if (receiveMessageOnPort(cancelPort)) cancel.abort();
+  cancelPort.once('message', () => cancel.abort());
+  return analyseFile(path, cancel.signal).finally(() => cancelPort.close());
+}
+
+/** Answers once the thread has loaded and warmed up. */
+export function ready(): void {}
