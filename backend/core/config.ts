@@ -72,6 +72,8 @@ export interface Config {
   trustProxy?: string;
   accountAudioBytes: number;
   webDir?: string;
+  /** Requests are not logged, so that a printed sign-in code is easy to see. */
+  logLevel: 'warn' | 'silent';
   limits: Limits;
 }
 
@@ -96,6 +98,7 @@ export function readConfig(env: Record<string, string | undefined>): Config {
     trustProxy: settings.TRUST_PROXY,
     accountAudioBytes: settings.ACCOUNT_AUDIO_MB * 1024 ** 2,
     webDir: settings.WEB_DIR && resolve(settings.WEB_DIR),
+    logLevel: 'warn',
     limits: LIMITS,
   };
 }

@@ -13,10 +13,10 @@ import { replyWithError } from './errorReplies';
 
 const API_PATH = /^\/(analyses|auth|health|openapi\.json)([/?]|$)/;
 
-function createFastify({ trustProxy, limits }: Config): FastifyInstance {
+function createFastify({ trustProxy, logLevel, limits }: Config): FastifyInstance {
   try {
     return Fastify({
-      logger: { level: 'warn' },
+      logger: { level: logLevel },
       trustProxy,
       bodyLimit: 64 * 1024,
       connectionTimeout: limits.stallMs,

@@ -8,6 +8,7 @@ import { ApiError, serverBusy } from '../../core/errors';
 import type { Measurement, Outcome } from './analyseFile';
 import { requireFfmpeg } from './ffmpeg';
 import type { Task } from './worker';
+import { bundleWorker } from './workerBundle';
 
 export interface AnalysisPool {
   /** Throws an `ApiError` for audio that cannot be analysed and for a full queue. */
@@ -27,6 +28,7 @@ export async function startAnalysisPool(limits: Limits): Promise<AnalysisPool> {
     name: 'runTask',
     minThreads: limits.workers,
     maxThreads: limits.workers,
+    workerData: await bundleWorker(),
     execArgv: [],
     // An idle worker must keep its event loop running, to reap an ffmpeg that it has stopped.
     atomics: 'disabled',

@@ -1,6 +1,8 @@
-// On Node 20 a worker thread does not inherit the TypeScript loader.
-import { register } from 'tsx/esm/api';
+import { workerData } from 'piscina';
 
-register();
+// The pool passes in worker.ts as JavaScript. See workerBundle.ts.
+const source = `${workerData}\n//# sourceURL=analysis-worker.js`;
 
-export const { runTask, ready } = await import('./worker.ts');
+export const { runTask, ready } = await import(
+  `data:text/javascript,${encodeURIComponent(source)}`
+);
