@@ -1,0 +1,62 @@
+import 'tsx/cjs';
+
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+import { PALETTES } from './theme/palettes';
+
+// A development build has its own id and scheme, so it installs beside a release.
+const isRelease = process.env.APP_ENV === 'production';
+const appId = isRelease ? 'app.keyandtempo' : 'app.keyandtempo.dev';
+
+const config: ExpoConfig = {
+  name: 'Key & Tempo',
+  slug: 'key-and-tempo',
+  scheme: isRelease ? 'keyandtempo' : 'keyandtempo-dev',
+  version,
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: appId,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor: PALETTES.light['accent-fill'],
+    },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  web: { output: 'single', favicon: './assets/icon.png' },
+  plugins: [
+    'expo-router',
+    [
+      'expo-audio',
+      {
+        microphonePermission:
+          'Key & Tempo listens to record music for analysis and to tune your instrument.',
+        enableBackgroundPlayback: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 200,
+        backgroundColor: PALETTES.light.page,
+        dark: { backgroundColor: PALETTES.dark.page },
+      },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,23 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+
+import { useTheme } from '@/theme/ThemeScope';
+
+interface EdgeFadeProps {
+  edge: 'top' | 'bottom';
+  height: number;
+}
+
+/** Fades scrolling content into the page before it reaches the system bars or floating controls. */
+export function EdgeFade({ edge, height }: EdgeFadeProps): ReactElement {
+  const { page } = useTheme().colors;
+  const towardsEdge = edge === 'top' ? 0 : 1;
+  return (
+    <LinearGradient
+      colors={[`${page}00`, `${page}E6`, page]}
+      start={{ x: 0, y: 1 - towardsEdge }}
+      end={{ x: 0, y: towardsEdge }}
+      style={{ position: 'absolute', left: 0, right: 0, [edge]: 0, height, pointerEvents: 'none' }}
+    />
+  );
+}
