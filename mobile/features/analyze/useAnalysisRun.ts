@@ -1,0 +1,43 @@
+import { router, useNavigation } from 'expo-router';
+import { useState } from 'react';
+
+import {
+  type AudioInput,
+  type Outcome,
+  retryAnalysis,
+  type Run,
+  startAnalysis,
+  useJobs,
+} from './pipeline';
+
+export interface AnalysisRun {
+  /** The analysis that this screen is waiting on, or that failed. Show it with `AnalysisStatus`. */
+  id: string | null;
+  isWorking: boolean;
+  /** Rejects only if the device could not store a row, in which case nothing was started. */
+  start: (input: AudioInput) => Promise<Outcome>;
+  retry: () => void;
+  dismiss: () => void;
+}
+
+/** Runs an analysis from a screen, and opens its Result if the user is still there. */
+export function useAnalysisRun(): AnalysisRun {
+  const navigation = useNavigation();
+  const [id, setId] = useState<string | null>(null);
+  const isWorking = useJobs((jobs) => id !== null && id in jobs);
+
+  async function follow(run: Run): Promise<Outcome> {
+    setId(run.id);
+    const outcome = await run.outcome;
+    if (outcome === 'done' && navigation.isFocused()) router.push(`/result/${run.id}`);
+    return outcome;
+  }
+
+  return {
+    id,
+    isWorking,
+    start: async (input) => follow(await startAnalysis(input)),
+    retry: () => void (id && follow(retryAnalysis(id))),
+    dismiss: () => setId(null),
+  };
+}

@@ -1,0 +1,115 @@
+import { errorBodySchema } from '@key-and-tempo/contract';
+import type { z } from 'zod';
+
+import { useIsOffline } from '../network';
+import { API_URL } from './address';
+import { ApiError } from './ApiError';
+import { sendFile } from './sendFile';
+import type { FileUpload, RawAnswer } from './transport';
+
+/** Counts time without progress, since 200 MB can take longer than this to send. */
+const STALL_LIMIT_MS = 60_000;
+
+interface ApiObserver {
+  onTokenRefused: (token: string) => void;
+  onServerTime: (epochMs: number) => void;
+}
+
+let observer: ApiObserver | null = null;
+
+export function observeApi(next: ApiObserver | null): void {
+  observer = next;
+}
+
+interface Call<Answer> {
+  path: string;
+  schema: z.ZodType<Answer>;
+  /** Each call names its token, so none can be sent as an account that signed in later. */
+  token: string | null;
+  signal?: AbortSignal;
+}
+
+export function authorization(token: string | null): Record<string, string> {
+  return token ? { Authorization: `Bearer ${token}` } : {};
+}
+
+export function requestJson<Answer>(
+  call: Call<Answer> & { method: 'GET' | 'POST' | 'PUT' | 'DELETE'; body?: object },
+): Promise<Answer> {
+  const { method, body } = call;
+  return exchange(call, async (signal) => {
+    const response = await fetch(API_URL + call.path, {
+      method,
+      headers: {
+        ...authorization(call.token),
+        ...(body && { 'Content-Type': 'application/json' }),
+      },
+      body: body && JSON.stringify(body),
+      signal,
+    });
+    const header = (name: string): string | null => response.headers.get(name);
+    return { status: response.status, body: await response.text(), header };
+  });
+}
+
+export function uploadFile<Answer>(
+  call: Call<Answer> & Pick<FileUpload, 'audioPath' | 'mimeType' | 'fields' | 'onProgress'>,
+): Promise<Answer> {
+  return exchange(call, (signal, noteProgress) =>
+    sendFile({
+      ...call,
+      url: API_URL + call.path,
+      headers: authorization(call.token),
+      signal,
+      onProgress(fraction) {
+        noteProgress();
+        call.onProgress(fraction);
+      },
+    }),
+  );
+}
+
+/** Sends one request, and throws an `ApiError` for every way that it can fail. */
+async function exchange<Answer>(
+  call: Call<Answer>,
+  send: (signal: AbortSignal, noteProgress: () => void) => Promise<RawAnswer>,
+): Promise<Answer> {
+  if (call.signal?.aborted) throw new ApiError('cancelled');
+  const request = new AbortController();
+  const abort = (): void => request.abort();
+  let stallTimer = setTimeout(abort, STALL_LIMIT_MS);
+  call.signal?.addEventListener('abort', abort);
+
+  const answer = await send(request.signal, () => {
+    clearTimeout(stallTimer);
+    stallTimer = setTimeout(abort, STALL_LIMIT_MS);
+  }).catch(() => null);
+  clearTimeout(stallTimer);
+  call.signal?.removeEventListener('abort', abort);
+
+  if (call.signal?.aborted) throw new ApiError('cancelled');
+  if (answer) return interpret(call, answer);
+  if (request.signal.aborted) throw new ApiError('timeout');
+  throw new ApiError(useIsOffline.getState() ? 'offline' : 'unreachable');
+}
+
+function interpret<Answer>({ schema, token }: Call<Answer>, answer: RawAnswer): Answer {
+  if (answer.status >= 300) {
+    const refusal = parseBody(errorBodySchema, answer);
+    if (token && refusal.errorCode === 'unauthorized') observer?.onTokenRefused(token);
+    throw new ApiError(refusal.errorCode, Number(answer.header('retry-after')) || null);
+  }
+  const value = parseBody(schema, answer);
+  const serverTime = Date.parse(answer.header('date') ?? '');
+  if (serverTime) observer?.onServerTime(serverTime);
+  return value;
+}
+
+function parseBody<Value>(schema: z.ZodType<Value>, { body }: RawAnswer): Value {
+  try {
+    return schema.parse(body ? JSON.parse(body) : undefined);
+  } catch {
+    // Not our server's answer: a proxy's error page, or a Wi-Fi login.
+    throw new ApiError('unreachable');
+  }
+}

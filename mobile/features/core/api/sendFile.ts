@@ -1,0 +1,21 @@
+import { UploadType } from 'expo-file-system';
+
+import { documentFile } from '../files/documentFile';
+import type { FileUpload, RawAnswer } from './transport';
+
+/** Streams from disk. `fetch` would build the whole form in memory. */
+export async function sendFile(upload: FileUpload): Promise<RawAnswer> {
+  const { status, body, headers } = await documentFile(upload.audioPath).upload(upload.url, {
+    uploadType: UploadType.MULTIPART,
+    fieldName: 'file',
+    mimeType: upload.mimeType,
+    parameters: upload.fields,
+    headers: upload.headers,
+    signal: upload.signal,
+    // The default, a background transfer, waits out a lost network where it should fail.
+    sessionType: 'foreground',
+    onProgress: ({ bytesSent, totalBytes }) => upload.onProgress(bytesSent / totalBytes),
+  });
+  const received = new Headers(headers);
+  return { status, body, header: (name) => received.get(name) };
+}

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { Page } from '@/components/layout/Page';
+
+export function SettingsScreen(): ReactElement {
+  return <Page title="Settings">{null}</Page>;
+}

@@ -1,0 +1,26 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { players } from './fakeAudioPlayer';
+import { disk } from './fakeFileSystem';
+import { setConnected } from './fakeNetwork';
+import { standInServer } from './standInServer';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('expo-audio', () => jest.requireActual('./fakeAudio'));
+jest.mock('expo-document-picker', () => jest.requireActual('./fakePicker'));
+jest.mock('expo-file-system', () => jest.requireActual('./fakeFileSystem'));
+jest.mock('expo-network', () => jest.requireActual('./fakeNetwork'));
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  // No test reaches a real server. One that needs answers replaces this.
+  globalThis.fetch = jest.fn(async () => Promise.reject(new Error('No server')));
+  await AsyncStorage.clear();
+  disk.files.clear();
+  disk.isFull = false;
+  players.length = 0;
+  standInServer.reset();
+  setConnected(undefined);
+});
