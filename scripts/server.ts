@@ -1,0 +1,4 @@
+import { ensureInstalled, FFMPEG } from './setup/programs';
+
+ensureInstalled(FFMPEG);
+await import('../backend/main');
