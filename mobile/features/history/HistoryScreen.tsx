@@ -1,7 +1,60 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { Page } from '@/components/layout/Page';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { PageFrame } from '@/components/layout/PageFrame';
+import { usePagePadding } from '@/components/layout/pageMetrics';
+import { PageTitle } from '@/components/layout/PageTitle';
+import { Notice } from '@/components/Notice';
+
+import { countAnalyses } from './describeAnalysis';
+import type { AnalysisItem } from './historyItems';
+import { HistoryRow } from './HistoryRow';
+import { useHistoryScreen } from './useHistoryScreen';
+
+const renderRow = ({ item }: { item: AnalysisItem }): ReactElement => <HistoryRow {...item} />;
+const keyOf = ({ analysis }: AnalysisItem): string => analysis.id;
+// FlashList would otherwise hold the old first row in place, and hide a new one above it.
+const FOLLOW_NEW_ROWS = { disabled: true };
 
 export function HistoryScreen(): ReactElement {
-  return <Page title="History">{null}</Page>;
+  const { items, isCached } = useHistoryScreen();
+  const padding = usePagePadding();
+  return (
+    <PageFrame>
+      <FlashList
+        data={items}
+        renderItem={renderRow}
+        keyExtractor={keyOf}
+        contentContainerStyle={padding}
+        maintainVisibleContentPosition={FOLLOW_NEW_ROWS}
+        ListHeaderComponent={
+          <View className="w-full max-w-[640px] gap-3 self-center">
+            <PageTitle
+              title="History"
+              subtitle={items.length > 0 ? countAnalyses(items.length) : undefined}
+            />
+            {isCached && <Notice hue="caution" icon="offline" title="Showing cached results" />}
+          </View>
+        }
+        ListEmptyComponent={NoAnalyses}
+      />
+    </PageFrame>
+  );
+}
+
+function NoAnalyses(): ReactElement {
+  return (
+    <EmptyState
+      icon="history"
+      title="No analyses yet"
+      message="Every file or recording that you analyze is saved here, and opens offline."
+    >
+      <Button label="Analyze" onPress={() => router.navigate('/')} />
+      <Button kind="muted" label="Record" onPress={() => router.navigate('/record')} />
+    </EmptyState>
+  );
 }

@@ -1,5 +1,6 @@
 import type { Analysis, Key } from '@key-and-tempo/contract';
 
+import { formatCount } from '@/features/core/formatCount';
 import { keyName } from '@/features/theory/keys';
 
 export function detectedKey({ keyTonic, keyMode }: Analysis): Key | null {
@@ -21,4 +22,8 @@ export function describeKey(key: Key | null): string {
 
 export function describeBpm(bpm: number | null): string {
   return bpm === null ? 'No steady beat' : `${bpm.toFixed(1)} BPM`;
+}
+
+export function countAnalyses(count: number): string {
+  return formatCount(count, 'analysis', 'analyses');
 }

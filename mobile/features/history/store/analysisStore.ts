@@ -2,9 +2,11 @@ import type { Analysis } from '@key-and-tempo/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useStore } from 'zustand';
 
+import { useSession, viewerId } from '@/features/account/sessionStore';
 import { removeAudio } from '@/features/core/files/audioFiles';
 
 import { createAnalysisStore } from './createAnalysisStore';
+import { isVisibleTo } from './visibility';
 
 export const analysisStore = createAnalysisStore({
   storage: AsyncStorage,
@@ -13,5 +15,9 @@ export const analysisStore = createAnalysisStore({
 });
 
 export function useAnalysis(id: string): Analysis | undefined {
-  return useStore(analysisStore.rows, () => analysisStore.find(id));
+  const viewer = useSession(viewerId);
+  return useStore(analysisStore.rows, () => {
+    const analysis = analysisStore.find(id);
+    return analysis && isVisibleTo(viewer, analysis) ? analysis : undefined;
+  });
 }

@@ -1,0 +1,17 @@
+import type { Analysis } from '@key-and-tempo/contract';
+
+import type { Row } from './storedRow';
+
+/** Rows kept after sign-out show to a guest, but not while another account is signed in. */
+export function isVisibleTo(viewerId: string | null, { ownerId }: Row): boolean {
+  return !viewerId || !ownerId || ownerId === viewerId;
+}
+
+export function visibleAnalyses(
+  rows: Readonly<Record<string, Row>>,
+  viewerId: string | null,
+): Analysis[] {
+  return Object.values(rows).filter(
+    (row): row is Analysis => row.syncState !== 'deleted' && isVisibleTo(viewerId, row),
+  );
+}
