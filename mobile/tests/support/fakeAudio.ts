@@ -1,5 +1,5 @@
 // Stands in for expo-audio.
 
 export * from './fakeAudioPlayer';
-
-export const setAudioModeAsync = jest.fn(async () => undefined);
+export * from './fakeAudioStream';
+export * from './fakeMicrophone';

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { players } from './fakeAudioPlayer';
 import { disk } from './fakeFileSystem';
+import { resetMicrophone } from './fakeMicrophone';
 import { setConnected } from './fakeNetwork';
 import { standInServer } from './standInServer';
 
@@ -21,6 +22,7 @@ beforeEach(async () => {
   disk.files.clear();
   disk.isFull = false;
   players.length = 0;
+  resetMicrophone();
   standInServer.reset();
   setConnected(undefined);
 });
