@@ -44,6 +44,6 @@ export const standInServer = {
 function wait(ms: number, signal: AbortSignal) {
   return new Promise((resolve, reject) => {
     setTimeout(resolve, ms);
-    signal.addEventListener('abort', () => reject(new Error('The operation was aborted.')));
+    signal.onabort = () => reject(new Error('The operation was aborted.'));
   });
 }
