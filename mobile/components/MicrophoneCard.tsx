@@ -19,10 +19,8 @@ const PROBLEMS = {
   },
 };
 
-export type MicrophoneProblem = keyof typeof PROBLEMS;
-
 interface MicrophoneCardProps {
-  problem: MicrophoneProblem;
+  problem: keyof typeof PROBLEMS;
   onOpenSettings: () => void;
   onRetry: () => void;
 }

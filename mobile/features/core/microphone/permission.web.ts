@@ -1,5 +1,3 @@
-import { tellUser } from '@/components/Prompts';
-
 import { closeMediaStream, openMediaStream } from './mediaStream.web';
 
 const readPermission = (): Promise<PermissionStatus> =>
@@ -21,9 +19,6 @@ export function watchForPermission(onAllowed: () => void): () => void {
 }
 
 // A page cannot open the browser's settings.
-export function openMicrophoneSettings(): Promise<void> {
-  return tellUser(
-    'Allow the microphone',
-    'Open this site’s settings from the icon beside the address, and turn on Microphone.',
-  );
+export async function openMicrophoneSettings(): Promise<void> {
+  alert('Open this site’s settings from the icon beside the address, and allow Microphone.');
 }

@@ -1,6 +1,4 @@
-import type { MicrophoneProblem } from '@/components/MicrophoneCard';
-
-export type { MicrophoneProblem };
+export type MicrophoneProblem = 'denied' | 'missing' | 'busy';
 
 export class MicrophoneError extends Error {
   constructor(readonly problem: MicrophoneProblem) {
