@@ -1,0 +1,126 @@
+import { create } from 'zustand';
+
+import { audioSize, removeAudio } from '@/features/core/files/audioFiles';
+import { createSerialQueue } from '@/features/core/serialQueue';
+import { analysisStore } from '@/features/history/store/analysisStore';
+
+import { salvageAudio } from './recorder/deviceRecorder';
+import type { TakeResult } from './recordingMachine';
+import { type Draft, forgetTake, readTakes, type StoredTake, storeTake } from './storedDraft';
+
+interface Drafts {
+  /** Newest first. */
+  drafts: Draft[];
+  /** What became of a take that a kill cut off, until the user has been told. */
+  cutOff: 'saved' | 'lost' | null;
+  /** Safe to call at any time. It also salvages takes that were cut off. */
+  loadDrafts: () => Promise<void>;
+  discardDraft: (id: string) => Promise<void>;
+}
+
+/** Anything shorter is a double tap, not a take. */
+export const SHORTEST_TAKE_SEC = 1;
+
+const inTurn = createSerialQueue();
+/** Takes that are being recorded, salvaged or analysed. Loading leaves them alone. */
+const inUse = new Set<string>();
+
+export const useDrafts = create<Drafts>(() => ({
+  drafts: [],
+  cutOff: null,
+  loadDrafts,
+  discardDraft: (id) =>
+    inTurn(async () => {
+      const draft = findDraft(id);
+      if (!draft) return;
+      await erase(draft);
+      show(othersThan(id));
+    }),
+}));
+
+function findDraft(id: string): Draft | undefined {
+  return useDrafts.getState().drafts.find((draft) => draft.id === id);
+}
+
+function othersThan(id: string): Draft[] {
+  return useDrafts.getState().drafts.filter((draft) => draft.id !== id);
+}
+
+function show(drafts: Draft[]): void {
+  const free = drafts.filter(({ id }) => !inUse.has(id));
+  useDrafts.setState({ drafts: free.sort((a, b) => b.createdAt.localeCompare(a.createdAt)) });
+}
+
+// The file goes first: a key left without one is dropped by the next load.
+async function erase({ id, path }: StoredTake): Promise<void> {
+  await removeAudio(path);
+  await forgetTake(id).catch(() => undefined);
+}
+
+function isOwnedByAnalysis({ path }: StoredTake): boolean {
+  return Object.values(analysisStore.rows.getState()).some(
+    (row) => row.syncState !== 'deleted' && row.localAudioPath === path,
+  );
+}
+
+async function loadDrafts(): Promise<void> {
+  const unfinished: StoredTake[] = [];
+  await inTurn(async () => {
+    const drafts: Draft[] = [];
+    for (const take of await readTakes()) {
+      const hasFile = (await audioSize(take.path)) !== null;
+      if (inUse.has(take.id)) continue;
+      const durationSec = take.durationSec ?? findDraft(take.id)?.durationSec;
+      if (isOwnedByAnalysis(take) || (durationSec !== undefined && !hasFile)) {
+        await forgetTake(take.id).catch(() => undefined);
+      } else if (durationSec === undefined) unfinished.push(take);
+      else drafts.push({ ...take, durationSec });
+    }
+    unfinished.forEach(({ id }) => inUse.add(id));
+    show(drafts);
+  });
+  for (const take of unfinished) {
+    const result = await closeTake(take, null);
+    if (result === 'saved' || result === 'lost') useDrafts.setState({ cutOff: result });
+  }
+}
+
+/** Notes a take before its first sound is recorded. Rejects if the device cannot store the note. */
+export function openTake(take: StoredTake): Promise<void> {
+  inUse.add(take.id);
+  return storeTake(take);
+}
+
+/** Makes a draft of an open take. Without a length, it is kept only if it plays. Never rejects. */
+export async function closeTake(take: StoredTake, knownSec: number | null): Promise<TakeResult> {
+  const length = knownSec ?? (await salvageAudio(take.path).catch(() => 'unknown' as const));
+  return inTurn(async () => {
+    inUse.delete(take.id);
+    if (length === 'unknown') return 'unsaved';
+    if (length === 'unplayable' || length < SHORTEST_TAKE_SEC) {
+      await erase(take).catch(() => undefined);
+      return length === 'unplayable' ? 'lost' : 'empty';
+    }
+    const draft = { ...take, durationSec: length };
+    // On a full disk the opening note stays, and a later launch salvages the take from it.
+    await storeTake(draft).catch(() => undefined);
+    show([draft, ...othersThan(take.id)]);
+    return 'saved';
+  });
+}
+
+/**
+ * Hides a draft while it is analysed. Its key outlives the attempt, and loading then decides: an
+ * analysis that names the file owns it, and otherwise it is a draft again. So it is after a kill.
+ */
+export async function lendDraft(id: string, analyze: () => Promise<unknown>): Promise<void> {
+  if (!findDraft(id)) return;
+  inUse.add(id);
+  show(othersThan(id));
+  try {
+    await analyze();
+  } finally {
+    inUse.delete(id);
+    await loadDrafts();
+  }
+}

@@ -1,0 +1,79 @@
+import {
+  holdMicrophone,
+  type MicrophoneUser,
+  releaseMicrophone,
+} from '@/features/core/microphone/audioSession';
+import { newId } from '@/features/core/newId';
+
+import { closeTake, openTake, SHORTEST_TAKE_SEC } from './draftStore';
+import { READING_INTERVAL_MS } from './meter';
+import { createRecorder } from './recorder/deviceRecorder';
+import { type Reading, type Recorder, StorageFullError } from './recorder/types';
+import type { StopReason, TakeResult } from './recordingMachine';
+import type { StoredTake } from './storedDraft';
+
+export const MAX_TAKE_SEC = 600;
+/** A recorder that halts this near the limit has reached it: the last reading is a little old. */
+const LIMIT_MARGIN_SEC = 2;
+
+interface TakeListener {
+  onReading: (reading: Reading) => void;
+  /** The recorder has stopped by itself. It may be reported more than once. */
+  onEnded: (reason: StopReason) => void;
+}
+
+export interface Take {
+  /** If it rejects, the microphone is off and nothing is left behind. */
+  started: Promise<void>;
+  /** Releases the microphone and saves. Safe while starting, and never rejects. */
+  finish: () => Promise<TakeResult>;
+}
+
+export function beginTake({ onReading, onEnded }: TakeListener): Take {
+  let recorder: Recorder | undefined;
+  let stored: StoredTake | undefined;
+  let polling: ReturnType<typeof setInterval> | undefined;
+  let result: Promise<TakeResult> = Promise.resolve('empty');
+
+  function poll(running: Recorder): void {
+    const reading = running.read();
+    if (reading.state === 'running') onReading(reading);
+    else if (reading.state === 'failed') onEnded('failed');
+    else onEnded(reachedLimit(reading.elapsedSec) ? 'limit' : 'interrupted');
+  }
+
+  const user: MicrophoneUser = {
+    async open() {
+      const opening = (recorder = createRecorder());
+      const path = await opening.prepare();
+      stored = { id: newId(), path, durationSec: null, createdAt: new Date().toISOString() };
+      await openTake(stored).catch(() => Promise.reject(new StorageFullError()));
+      await opening.start(MAX_TAKE_SEC);
+      polling = setInterval(() => poll(opening), READING_INTERVAL_MS);
+    },
+    async close() {
+      if (!recorder) return;
+      clearInterval(polling);
+      const lengthSec = polling === undefined ? 0 : recordedSec(recorder.read());
+      const isWhole = await recorder.stop();
+      // Android cannot finish a file that holds next to nothing, which is no loss.
+      const isTrusted = isWhole || lengthSec < SHORTEST_TAKE_SEC;
+      // Not awaited, so that whoever wants the microphone next does not wait for the disk.
+      if (stored) result = closeTake(stored, isTrusted ? lengthSec : null);
+    },
+    onDisplaced: () => onEnded('interrupted'),
+  };
+
+  return {
+    started: holdMicrophone(user),
+    finish: () => releaseMicrophone(user).then(() => result),
+  };
+}
+
+function reachedLimit(elapsedSec: number): boolean {
+  return elapsedSec >= MAX_TAKE_SEC - LIMIT_MARGIN_SEC;
+}
+
+function recordedSec({ state, elapsedSec }: Reading): number {
+  return state === 'halted' && reachedLimit(elapsedSec) ? MAX_TAKE_SEC : elapsedSec;
+}
