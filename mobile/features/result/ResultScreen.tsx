@@ -13,6 +13,7 @@ import { AnalysisPlayer } from '@/features/player/AnalysisPlayer';
 import { KeyPickerSheet } from './corrections/KeyPickerSheet';
 import { RenameDialog } from './corrections/RenameDialog';
 import { TempoSheet } from './corrections/TempoSheet';
+import { OpenChord } from './panels/chords/OpenChord';
 import { ResultPanels } from './panels/ResultPanels';
 import { ResultLayout } from './ResultLayout';
 import { ResultHeading } from './summary/ResultHeading';
@@ -20,7 +21,7 @@ import { Summary } from './summary/Summary';
 import { useResultScreen } from './useResultScreen';
 
 export function ResultScreen({ id }: { id: string }): ReactElement {
-  const { analysis, hasTwoColumns, editor, setEditor, remove } = useResultScreen(id);
+  const { analysis, hasTwoColumns, panelStore, editor, setEditor, remove } = useResultScreen(id);
   if (!analysis) return <MissingResult />;
   const isDone = analysis.status === 'done';
   const editKey = (): void => setEditor('key');
@@ -46,9 +47,12 @@ export function ResultScreen({ id }: { id: string }): ReactElement {
             <AnalysisStatus id={id} onRetry={() => retryAnalysis(id)} />
           )
         }
-        panels={isDone && <ResultPanels analysis={analysis} onPickKey={editKey} />}
+        panels={
+          isDone && <ResultPanels analysis={analysis} store={panelStore} onPickKey={editKey} />
+        }
         player={isDone && <AnalysisPlayer analysis={analysis} />}
       />
+      <OpenChord analysis={analysis} store={panelStore} />
       {editor === 'title' && <RenameDialog analysis={analysis} onClose={close} />}
       {editor === 'key' && <KeyPickerSheet analysis={analysis} onClose={close} />}
       {editor === 'tempo' && <TempoSheet analysis={analysis} onClose={close} />}

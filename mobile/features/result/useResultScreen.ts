@@ -7,6 +7,8 @@ import { deleteAnalysis } from '@/features/history/analysisActions';
 import { useAnalysis } from '@/features/history/store/analysisStore';
 import { useTextScale } from '@/theme/useTextScale';
 
+import { createPanelStore, type PanelStore } from './panels/panelStore';
+
 export type Editor = 'title' | 'key' | 'tempo';
 
 /** Two columns need this much width at normal text size. */
@@ -15,6 +17,7 @@ const TWO_COLUMNS_FROM = 700;
 interface ResultScreenState {
   analysis: Analysis | undefined;
   hasTwoColumns: boolean;
+  panelStore: PanelStore;
   editor: Editor | null;
   setEditor: (editor: Editor | null) => void;
   remove: () => Promise<void>;
@@ -23,11 +26,13 @@ interface ResultScreenState {
 export function useResultScreen(id: string): ResultScreenState {
   const analysis = useAnalysis(id);
   const [editor, setEditor] = useState<Editor | null>(null);
+  const [panelStore] = useState(createPanelStore);
   const { width } = useWindowDimensions();
   const textScale = useTextScale();
   return {
     analysis,
     hasTwoColumns: width >= TWO_COLUMNS_FROM * Math.sqrt(textScale),
+    panelStore,
     editor,
     setEditor,
     async remove() {

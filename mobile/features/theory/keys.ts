@@ -6,7 +6,15 @@ const TONICS: Record<Mode, string[]> = {
   minor: ['C', 'C#', 'D', 'Eb', 'E', 'F', 'F#', 'G', 'G#', 'A', 'Bb', 'B'],
 };
 
-// The interval that spells each semitone above the tonic. Minor raises its sixth and seventh.
+/** Semitones above the tonic. Minor is the natural minor. */
+export const SCALE_STEPS: Record<Mode, number[]> = {
+  major: [0, 2, 4, 5, 7, 9, 11],
+  minor: [0, 2, 3, 5, 7, 8, 10],
+};
+
+const RAISED_SIXTH_AND_SEVENTH = [9, 11];
+
+// The interval that spells each semitone above the tonic.
 const SPELLING_INTERVALS = ['1P', '2m', '2M', '3m', '3M', '4P', '4A', '5P', '6m', '6M', '7m', '7M'];
 
 export function pitchClass(semitones: number): number {
@@ -37,6 +45,12 @@ export function relativeKey({ tonic, mode }: Key): Key {
     : { tonic: pitchClass(tonic + 3), mode: 'major' };
 }
 
+/** Spelled from the key's own scale: F♯ major's relative is D♯ minor, not E♭ minor. */
+export function relativeKeyName(key: Key): string {
+  const { tonic, mode } = relativeKey(key);
+  return `${noteName(tonic, key)} ${mode}`;
+}
+
 /** Steps clockwise from the top of the circle of fifths, 0 to 11. */
 export function circlePosition(key: Key): number {
   return pitchClass(7 * (key.mode === 'major' ? key : relativeKey(key)).tonic);
@@ -47,16 +61,15 @@ export function wheelCode(key: Key): string {
   return `${pitchClass(circlePosition(key) + 7) + 1}${key.mode === 'minor' ? 'A' : 'B'}`;
 }
 
-/** Spells a pitch class as the key would, without double accidentals. With no key, as C major would. */
+/** Spells a pitch class as the key would. With no key, as C major would. */
 export function noteName(note: number, key: Key | null): string {
   const context = key ?? { tonic: 0, mode: 'major' };
-  const spelled = Note.transpose(
-    tonicOf(context),
-    SPELLING_INTERVALS[pitchClass(note - context.tonic)],
-  );
-  return withAccidentalSigns(
-    Math.abs(Note.get(spelled).alt) > 1 ? Note.simplify(spelled) : spelled,
-  );
+  const step = pitchClass(note - context.tonic);
+  const spelled = Note.transpose(tonicOf(context), SPELLING_INTERVALS[step]);
+  // Only the key's own notes earn a name like E♯ or C♭, and none earns a double accidental.
+  const belongs = [...SCALE_STEPS[context.mode], ...RAISED_SIXTH_AND_SEVENTH].includes(step);
+  const isReadable = belongs && Math.abs(Note.get(spelled).alt) < 2;
+  return withAccidentalSigns(isReadable ? spelled : Note.simplify(spelled));
 }
 
 /** Names and symbols as a screen reader should say them. */

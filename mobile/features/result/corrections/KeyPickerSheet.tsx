@@ -1,13 +1,52 @@
-import type { ReactElement } from 'react';
+import type { Key } from '@key-and-tempo/contract';
+import { type ReactElement, useState } from 'react';
 
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
+import { SOUND_FAILED, useChordSound } from '@/features/chordSound/useChordSound';
+import { saveEdit } from '@/features/history/analysisActions';
+import { currentKey, detectedKey } from '@/features/history/describeAnalysis';
+import { isSameKey, keyName, spoken } from '@/features/theory/keys';
 
 import type { EditorProps } from './EditorProps';
+import { KeyChoices } from './KeyChoices';
 
-export function KeyPickerSheet({ onClose }: EditorProps): ReactElement {
+/** A tap only sounds a key. Nothing is stored until the button, so listening around is safe. */
+export function KeyPickerSheet({ analysis, onClose }: EditorProps): ReactElement {
+  const [chosen, setChosen] = useState(currentKey(analysis));
+  const sound = useChordSound(analysis.tuningCents);
+  const detected = detectedKey(analysis);
+  const action = chosen ? `Use ${keyName(chosen)}` : 'Use this key';
+
+  function markOf(key: Key): string | null {
+    if (isSameKey(key, detected)) return 'Detected';
+    return isSameKey(key, analysis.runnerUpKey) ? 'Runner-up' : null;
+  }
+
+  function listen(key: Key): void {
+    setChosen(key);
+    void sound.play({ root: key.tonic, quality: key.mode });
+  }
+
+  function settle(): void {
+    const keyOverride = isSameKey(chosen, detected) ? null : chosen;
+    if (!isSameKey(keyOverride, analysis.keyOverride)) saveEdit(analysis.id, { keyOverride });
+    onClose();
+  }
+
   return (
-    <Sheet title="Key" onClose={onClose}>
-      {null}
+    <Sheet title="Key" subtitle="Tap a key to hear its home chord." onClose={onClose}>
+      <KeyChoices mode="major" chosen={chosen} markOf={markOf} onChoose={listen} />
+      <KeyChoices mode="minor" chosen={chosen} markOf={markOf} onChoose={listen} />
+      {sound.hasFailed && <Notice {...SOUND_FAILED} />}
+      <Button
+        label={action}
+        aria-label={spoken(action)}
+        className="mt-1"
+        disabled={!chosen}
+        onPress={settle}
+      />
     </Sheet>
   );
 }

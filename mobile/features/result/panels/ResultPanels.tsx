@@ -1,11 +1,72 @@
 import type { Analysis } from '@key-and-tempo/contract';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { Selector } from '@/components/Selector';
+import { currentKey } from '@/features/history/describeAnalysis';
+
+import { useMeasuredWidth } from '../useMeasuredWidth';
+import { CapoPanel } from './capo/CapoPanel';
+import { ChordGrid } from './chords/ChordGrid';
+import { CirclePanel } from './circle/CirclePanel';
+import type { PanelName, PanelStore } from './panelStore';
 
 interface ResultPanelsProps {
   analysis: Analysis;
+  store: PanelStore;
   onPickKey: () => void;
 }
 
-export function ResultPanels(_props: ResultPanelsProps): ReactElement | null {
-  return null;
+const PANELS: { value: PanelName; label: string }[] = [
+  { value: 'chords', label: 'Chords' },
+  { value: 'circle', label: 'Circle' },
+  { value: 'capo', label: 'Capo' },
+];
+
+export function ResultPanels({ analysis, store, onPickKey }: ResultPanelsProps): ReactElement {
+  const panel = useStore(store, (state) => state.panel);
+  const [width, onLayout] = useMeasuredWidth();
+  const key = currentKey(analysis);
+  return (
+    <View testID="panels" className="gap-3" onLayout={onLayout}>
+      {!key && <NoKey onPickKey={onPickKey} />}
+      {key && (
+        <Selector
+          label="Panel"
+          options={PANELS}
+          value={panel}
+          onChange={(chosen) => store.setState({ panel: chosen })}
+        />
+      )}
+      {key && panel === 'chords' && (
+        <ChordGrid
+          musicKey={key}
+          width={width}
+          onOpen={(openDegree) => store.setState({ openDegree })}
+        />
+      )}
+      {key && panel === 'circle' && (
+        <CirclePanel musicKey={key} isCorrected={analysis.keyOverride !== null} width={width} />
+      )}
+      {key && panel === 'capo' && <CapoPanel analysis={analysis} musicKey={key} />}
+    </View>
+  );
+}
+
+function NoKey({ onPickKey }: { onPickKey: () => void }): ReactElement {
+  return (
+    <Card flush>
+      <EmptyState
+        icon="file"
+        title="No key stood out"
+        message="Find one by ear to see its chords, its place on the circle and capo positions."
+      >
+        <Button label="Choose a key" onPress={onPickKey} />
+      </EmptyState>
+    </Card>
+  );
 }

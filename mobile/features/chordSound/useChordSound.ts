@@ -1,0 +1,34 @@
+import { useState } from 'react';
+
+import { prepareForPlayback } from '@/features/core/microphone/audioSession';
+import type { Triad } from '@/features/theory/chords';
+
+import { playSamples } from './speaker';
+import { SAMPLE_RATE, strum } from './strum';
+
+export const SOUND_FAILED = {
+  title: 'Couldn’t play the chord',
+  detail: 'End any call, check that this device has free space, and try again.',
+};
+
+interface ChordSound {
+  play: (triad: Triad) => Promise<void>;
+  hasFailed: boolean;
+}
+
+/** Chords take the recording's own tuning, or the right one would sound sour over it. */
+export function useChordSound(tuningCents: number | null): ChordSound {
+  const [hasFailed, setHasFailed] = useState(false);
+  return {
+    hasFailed,
+    async play(triad) {
+      try {
+        await prepareForPlayback();
+        playSamples(strum(triad, tuningCents ?? 0), SAMPLE_RATE);
+        setHasFailed(false);
+      } catch {
+        setHasFailed(true);
+      }
+    },
+  };
+}

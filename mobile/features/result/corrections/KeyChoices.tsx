@@ -1,0 +1,61 @@
+import type { Key, Mode } from '@key-and-tempo/contract';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { isSameKey, keyName, noteName, spoken } from '@/features/theory/keys';
+import { useTextScale } from '@/theme/useTextScale';
+
+import { keyGridLayout } from '../gridLayout';
+import { TileGrid } from '../TileGrid';
+import { useMeasuredWidth } from '../useMeasuredWidth';
+
+interface KeyChoicesProps {
+  mode: Mode;
+  chosen: Key | null;
+  markOf: (key: Key) => string | null;
+  onChoose: (key: Key) => void;
+}
+
+/** The twelve keys of one mode. */
+export function KeyChoices({ mode, chosen, markOf, onChoose }: KeyChoicesProps): ReactElement {
+  const [width, onLayout] = useMeasuredWidth();
+  const layout = keyGridLayout(width, useTextScale());
+  const title = mode === 'major' ? 'Major' : 'Minor';
+  const keys = Array.from({ length: 12 }, (_, tonic) => ({ tonic, mode }));
+  return (
+    <View role="radiogroup" aria-label={title} className="gap-2" onLayout={onLayout}>
+      <Text variant="section" tone="faint">
+        {title}
+      </Text>
+      <TileGrid layout={layout}>
+        {keys.map((key) => {
+          const mark = markOf(key);
+          const isChosen = isSameKey(key, chosen);
+          const resting = mark ? 'border-accent bg-accent-tint' : 'border-card bg-card';
+          return (
+            <Touchable
+              key={key.tonic}
+              role="radio"
+              aria-checked={isChosen}
+              aria-label={[spoken(keyName(key)), mark].filter(Boolean).join(', ')}
+              className={`grow items-center justify-center rounded-control border p-0.5 ${isChosen ? 'border-accent-fill bg-accent-fill' : resting}`}
+              onPress={() => onChoose(key)}
+            >
+              <Text variant="label" tone={isChosen ? 'on-fill' : 'ink'}>
+                {noteName(key.tonic, key)}
+                {mode === 'minor' && 'm'}
+              </Text>
+              {mark && (
+                <Text variant="caption" tone={isChosen ? 'on-fill' : 'accent'}>
+                  {mark}
+                </Text>
+              )}
+            </Touchable>
+          );
+        })}
+      </TileGrid>
+    </View>
+  );
+}

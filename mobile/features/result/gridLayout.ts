@@ -1,0 +1,44 @@
+export const TILE_GAP = 8;
+const TILE_PADDING = 8;
+
+// The widest line of text that each kind of tile holds, at normal text size.
+const TEXT_WIDTH = { compact: 62, regular: 84, roomy: 104 };
+
+export type CardSize = keyof typeof TEXT_WIDTH;
+
+export interface GridLayout {
+  columns: number;
+  /** How many tiles each row holds. */
+  rows: number[];
+}
+
+// Short rows are centred. Each pattern is symmetrical, and only the tonic ever stands alone.
+const CHORD_ROWS: Record<number, number[]> = {
+  7: [7],
+  4: [4, 3],
+  3: [2, 3, 2],
+  2: [1, 2, 2, 2],
+  1: [1, 1, 1, 1, 1, 1, 1],
+};
+
+function fits(size: CardSize, columns: number, width: number, textScale: number): boolean {
+  const tileWidth = (width - TILE_GAP * (columns - 1)) / columns;
+  return tileWidth >= TILE_PADDING + TEXT_WIDTH[size] * textScale;
+}
+
+export function chordGridLayout(width: number, textScale: number): GridLayout & { size: CardSize } {
+  // One row of seven is worth having only if it needs no abbreviations.
+  const columns = fits('regular', 7, width, textScale)
+    ? 7
+    : ([4, 3, 2].find((count) => fits('compact', count, width, textScale)) ?? 1);
+  // A grid of three rows or more is tall enough without larger cards.
+  const sizes: CardSize[] = columns >= 4 ? ['roomy', 'regular'] : ['regular'];
+  const size = sizes.find((wanted) => fits(wanted, columns, width, textScale)) ?? 'compact';
+  return { columns, rows: CHORD_ROWS[columns], size };
+}
+
+/** Twelve keys in full rows. */
+export function keyGridLayout(width: number, textScale: number): GridLayout {
+  const columns = [6, 4, 3, 2].find((count) => fits('compact', count, width, textScale)) ?? 1;
+  return { columns, rows: Array<number>(12 / columns).fill(columns) };
+}

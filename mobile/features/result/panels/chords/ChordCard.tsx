@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { type Chord, SHORT_QUALITY, spokenChord } from '@/features/theory/chords';
+import { useTheme } from '@/theme/ThemeScope';
+import { TINT_CLASS } from '@/theme/tones';
+
+import type { CardSize } from '../../gridLayout';
+import { ROLE_LOOK } from './roleLook';
+
+interface ChordCardProps {
+  chord: Chord;
+  size: CardSize;
+  onPress: () => void;
+}
+
+/** Every text keeps to one line, which is what makes the cards equally tall. */
+export function ChordCard({ chord, size, onPress }: ChordCardProps): ReactElement {
+  const { colors } = useTheme();
+  const { hue, short } = ROLE_LOOK[chord.role];
+  const isRoomy = size === 'roomy';
+  return (
+    <Touchable
+      testID="chord-card"
+      aria-label={spokenChord(chord)}
+      className={`items-center rounded-card border px-0.5 ${isRoomy ? 'py-4' : 'py-2'} ${TINT_CLASS[hue]}`}
+      // A tint alone is too near the light page to draw the card's edge.
+      style={{ borderColor: `${colors[hue]}40` }}
+      onPress={onPress}
+    >
+      <Text variant={isRoomy ? 'lead' : 'section'} tone={hue} numberOfLines={1}>
+        {chord.numeral}
+      </Text>
+      <Text variant={isRoomy ? 'display' : 'heading'} numberOfLines={1}>
+        {chord.symbol}
+      </Text>
+      <Text variant={isRoomy ? 'label' : 'section'} tone="secondary" numberOfLines={1}>
+        {SHORT_QUALITY[chord.quality]}
+      </Text>
+      <Text
+        variant={isRoomy ? 'section' : 'caption'}
+        tone={hue}
+        numberOfLines={1}
+        className={isRoomy ? 'mt-3' : 'mt-1'}
+      >
+        {size === 'compact' ? short : chord.role}
+      </Text>
+    </Touchable>
+  );
+}

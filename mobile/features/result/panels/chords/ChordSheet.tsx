@@ -1,0 +1,64 @@
+import type { Key } from '@key-and-tempo/contract';
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
+import { Notice } from '@/components/Notice';
+import { Sheet } from '@/components/Sheet';
+import { SOUND_FAILED, useChordSound } from '@/features/chordSound/useChordSound';
+import { diatonicChords, spokenChord } from '@/features/theory/chords';
+import { keyName } from '@/features/theory/keys';
+
+import { ChordFacts } from './ChordFacts';
+import { GuitarDiagram } from './GuitarDiagram';
+import { Keyboard } from './Keyboard';
+
+interface ChordSheetProps {
+  musicKey: Key;
+  degree: number;
+  tuningCents: number | null;
+  onStep: (degree: number) => void;
+  onClose: () => void;
+}
+
+export function ChordSheet(props: ChordSheetProps): ReactElement {
+  const { musicKey, degree, tuningCents, onStep, onClose } = props;
+  const sound = useChordSound(tuningCents);
+  const chords = diatonicChords(musicKey);
+  const chord = chords[degree - 1];
+
+  function step(by: number): void {
+    const next = chords[(degree - 1 + by + chords.length) % chords.length];
+    onStep(next.degree);
+    AccessibilityInfo.announceForAccessibility(spokenChord(next));
+  }
+
+  return (
+    <Sheet
+      title={chord.name}
+      subtitle={`Chord ${degree} of ${keyName(musicKey)}`}
+      onClose={onClose}
+    >
+      <ChordFacts chord={chord} />
+      <Card flush className="flex-row items-center justify-center gap-3 p-3">
+        <GuitarDiagram chord={chord} />
+        <Keyboard chord={chord} />
+      </Card>
+      {sound.hasFailed && <Notice {...SOUND_FAILED} />}
+      {/* Last, so that they stay under the thumb as the sheet's height changes. */}
+      <View className="flex-row items-center gap-3">
+        <IconButton raised icon="back" label="Previous chord" onPress={() => step(-1)} />
+        <Button
+          icon="sound"
+          label="Play"
+          aria-label="Play chord"
+          className="flex-1"
+          onPress={() => sound.play(chord)}
+        />
+        <IconButton raised icon="forward" label="Next chord" onPress={() => step(1)} />
+      </View>
+    </Sheet>
+  );
+}
