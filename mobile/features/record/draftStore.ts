@@ -12,7 +12,7 @@ interface Drafts {
   /** Newest first. */
   drafts: Draft[];
   /** What became of a take that a kill cut off, until the user has been told. */
-  cutOff: 'saved' | 'lost' | null;
+  cutOff: Exclude<TakeResult, 'empty'> | null;
   /** Safe to call at any time. It also salvages takes that were cut off. */
   loadDrafts: () => Promise<void>;
   discardDraft: (id: string) => Promise<void>;
@@ -81,7 +81,7 @@ async function loadDrafts(): Promise<void> {
   });
   for (const take of unfinished) {
     const result = await closeTake(take, null);
-    if (result === 'saved' || result === 'lost') useDrafts.setState({ cutOff: result });
+    if (result !== 'empty') useDrafts.setState({ cutOff: result });
   }
 }
 

@@ -32,6 +32,7 @@ const IOS_CREST_DB = 6;
 export function createRecorder(): Recorder {
   const isIos = Platform.OS === 'ios';
   // Unlike `prepareToRecordAsync`, the constructor takes the platform's options at the top level.
+  // eslint-disable-next-line import/namespace -- a native module, whose members the linter cannot see
   const native = new AudioModule.AudioRecorder({
     ...OPTIONS,
     ...(isIos ? OPTIONS.ios : OPTIONS.android),

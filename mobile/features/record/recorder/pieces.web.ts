@@ -12,7 +12,7 @@ export function storePiece(path: string, index: number, piece: Blob): Promise<vo
 export async function joinPieces(path: string): Promise<void> {
   const names = (await keys<string>(blobStore)).filter((name) => name.startsWith(`${path}#`));
   if (names.length === 0) return;
-  const pieces = await getMany<Blob>(names, blobStore);
+  const pieces = (await getMany(names, blobStore)) as Blob[];
   await set(path, new Blob(pieces, { type: pieces[0].type }), blobStore);
   await delMany(names, blobStore);
 }

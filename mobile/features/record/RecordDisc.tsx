@@ -1,0 +1,43 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { EdgeFade } from '@/components/layout/EdgeFade';
+import { usePagePadding } from '@/components/layout/pageMetrics';
+import { Touchable } from '@/components/Touchable';
+import { useTheme } from '@/theme/ThemeScope';
+
+/** The height that the page leaves free at its end. */
+export const DISC_CLEARANCE = 88;
+
+interface RecordDiscProps {
+  isTaking: boolean;
+  disabled: boolean;
+  onPress: () => void;
+}
+
+/** Floats above the tab bar, so Stop is where Record was, however the page scrolls. */
+export function RecordDisc({ isTaking, disabled, onPress }: RecordDiscProps): ReactElement | null {
+  const { shadows } = useTheme();
+  const { paddingBottom } = usePagePadding();
+  if (!useIsFocused()) return null;
+  return (
+    <>
+      <EdgeFade edge="bottom" height={paddingBottom + DISC_CLEARANCE} />
+      <Touchable
+        aria-label={isTaking ? 'Stop recording' : 'Start recording'}
+        className={`absolute h-22 w-22 items-center justify-center self-center rounded-full ${isTaking ? 'bg-danger-fill' : 'bg-accent-fill'}`}
+        style={{ bottom: paddingBottom, boxShadow: shadows.bar }}
+        disabled={disabled}
+        onPress={onPress}
+      >
+        {isTaking ? (
+          <View className="h-7 w-7 rounded-[6px] bg-on-fill" />
+        ) : (
+          <Icon name="microphone" size={40} color="on-fill" />
+        )}
+      </Touchable>
+    </>
+  );
+}

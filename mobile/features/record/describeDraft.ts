@@ -1,0 +1,23 @@
+import { format } from 'date-fns';
+
+import type { AudioInput } from '@/features/analyze/pipeline';
+import { audioSize } from '@/features/core/files/audioFiles';
+
+import type { Draft } from './storedDraft';
+
+export function draftTitle({ createdAt }: Draft): string {
+  return format(createdAt, 'PPp');
+}
+
+export async function draftAsInput(draft: Draft): Promise<AudioInput> {
+  return {
+    details: {
+      title: draftTitle(draft),
+      sourceType: 'record',
+      fileName: `Recording ${format(draft.createdAt, 'yyyy-MM-dd HH.mm.ss')}.m4a`,
+      format: 'm4a',
+      sizeBytes: (await audioSize(draft.path)) ?? 0,
+    },
+    audio: { path: draft.path },
+  };
+}

@@ -1,0 +1,120 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useState } from 'react';
+
+import { confirmRemoval } from '@/components/Prompts';
+import { DEVICE_FULL } from '@/features/analyze/failures';
+import { type AnalysisRun, useAnalysisRun } from '@/features/analyze/useAnalysisRun';
+import { useIsForeground } from '@/features/core/foreground';
+import { formatDuration } from '@/features/core/formatDuration';
+import { watchForPermission } from '@/features/core/microphone/permission';
+import type { MicrophoneProblem } from '@/features/core/microphone/problem';
+import { useIsOffline } from '@/features/core/network';
+import { useScreenAwake } from '@/features/core/useScreenAwake';
+import { useAnalysis } from '@/features/history/store/analysisStore';
+
+import { draftAsInput, draftTitle } from './describeDraft';
+import { lendDraft, useDrafts } from './draftStore';
+import {
+  CUT_OFF,
+  describeEnding,
+  DRAFTS_UNREADABLE,
+  type Message,
+  NO_SPACE,
+  NOT_DISCARDED,
+} from './messages';
+import { send, useRecording } from './recordingFlow';
+import type { RecordingState } from './recordingMachine';
+import type { Draft } from './storedDraft';
+
+interface RecordScreenState {
+  phase: RecordingState['phase'];
+  /** From the moment the microphone opens until the take is saved. */
+  isTaking: boolean;
+  problem: MicrophoneProblem | null;
+  messages: Message[];
+  drafts: Draft[];
+  run: AnalysisRun;
+  /** An analysis of a take is under way, or has failed. */
+  hasAnalysis: boolean;
+  isOffline: boolean;
+  toggleRecording: () => void;
+  analyze: (draft: Draft) => void;
+  discard: (draft: Draft) => Promise<void>;
+}
+
+export function useRecordScreen(): RecordScreenState {
+  const state = useRecording();
+  const { drafts, cutOff, loadDrafts, discardDraft } = useDrafts();
+  const run = useAnalysisRun();
+  const analysis = useAnalysis(run.id ?? '');
+  const [failure, setFailure] = useState<Message | null>(null);
+  const isTaking = state.phase !== 'idle' && state.phase !== 'asking';
+  const { refusal = null, ending } = state.phase === 'idle' ? state : {};
+
+  useScreenAwake(isTaking);
+  useFocusEffect(
+    useCallback(() => {
+      loadDrafts().catch(() => setFailure(DRAFTS_UNREADABLE));
+      return () => send({ type: 'tab' });
+    }, [loadDrafts]),
+  );
+  // Straight from the store, since nothing renders promptly in the background.
+  useEffect(
+    () =>
+      useIsForeground.subscribe((isInFront) =>
+        send({ type: isInFront ? 'foreground' : 'background' }),
+      ),
+    [],
+  );
+  useEffect(() => {
+    if (refusal === 'denied') return watchForPermission(() => send({ type: 'dismiss' }));
+  }, [refusal]);
+
+  /** Each action starts from a screen without the last one's messages. */
+  function clearMessages(): void {
+    send({ type: 'dismiss' });
+    useDrafts.setState({ cutOff: null });
+    setFailure(null);
+  }
+
+  function toggleRecording(): void {
+    clearMessages();
+    run.dismiss();
+    send({ type: 'tap' });
+  }
+
+  function analyze(draft: Draft): void {
+    clearMessages();
+    lendDraft(draft.id, async () => run.start(await draftAsInput(draft))).catch(() =>
+      setFailure({ title: DEVICE_FULL.headline, detail: DEVICE_FULL.detail }),
+    );
+  }
+
+  async function discard(draft: Draft): Promise<void> {
+    const take = `${draftTitle(draft)} (${formatDuration(draft.durationSec)})`;
+    const question = `The take from ${take} will be deleted from this device.`;
+    if (!(await confirmRemoval('Discard this take?', question, 'Discard'))) return;
+    clearMessages();
+    await discardDraft(draft.id).catch(() => setFailure(NOT_DISCARDED));
+  }
+
+  const messages = [
+    refusal === 'storage' ? NO_SPACE : null,
+    ending ? describeEnding(ending) : null,
+    cutOff && CUT_OFF[cutOff],
+    failure,
+  ];
+  return {
+    phase: state.phase,
+    isTaking,
+    problem: refusal === 'storage' ? null : refusal,
+    messages: [...new Set(messages)].filter((message) => message !== null),
+    drafts,
+    run,
+    hasAnalysis: analysis !== undefined && analysis.status !== 'done',
+    isOffline: useIsOffline(),
+    toggleRecording,
+    analyze,
+    discard,
+  };
+}
