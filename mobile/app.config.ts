@@ -1,6 +1,7 @@
 import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
+import { withGradleProperties } from 'expo/config-plugins';
 
 import { version } from './package.json';
 import { PALETTES } from './theme/palettes';
@@ -59,4 +60,17 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// Android's AsyncStorage stops at 6 MB, and 5,000 analyses take about that.
+const STORAGE_LIMIT = {
+  type: 'property',
+  key: 'AsyncStorage_db_size_in_MB',
+  value: '200',
+} as const;
+
+export default withGradleProperties(config, (gradle) => {
+  gradle.modResults = [
+    ...gradle.modResults.filter((item) => !('key' in item) || item.key !== STORAGE_LIMIT.key),
+    STORAGE_LIMIT,
+  ];
+  return gradle;
+});

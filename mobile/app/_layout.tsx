@@ -3,7 +3,12 @@ import '@/theme/global.css';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { startCrashReports } from '@/features/core/crashReports';
 import { AppProviders } from '@/providers/AppProviders';
+
+export { CrashScreen as ErrorBoundary } from '@/providers/CrashScreen';
+
+startCrashReports(process.env.EXPO_PUBLIC_BUGSNAG_KEY);
 
 export default function RootLayout(): ReactElement {
   return (

@@ -3,25 +3,37 @@ import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { PromptHost } from '@/components/Prompts';
+import { loadSession } from '@/features/account/sessionStore';
+import { clock } from '@/features/core/clock';
 import { watchNetwork } from '@/features/core/network';
 import { analysisStore } from '@/features/history/store/analysisStore';
+import { loadSettings } from '@/features/settings/settingsStore';
 
 import { AppTheme } from './AppTheme';
+import { watchSync } from './watchSync';
 
 void preventAutoHideAsync();
 
 /** Holds the splash screen until what is stored on the device has loaded. */
 export function AppProviders({ children }: { children: ReactNode }): ReactElement | null {
   const [isReady, setIsReady] = useState(false);
+  const [failure, setFailure] = useState<{ cause: unknown } | null>(null);
 
   useEffect(watchNetwork, []);
   useEffect(() => {
-    void analysisStore.load().then(() => setIsReady(true));
+    Promise.all([loadSettings(), loadSession(), clock.load(), analysisStore.load()]).then(
+      () => setIsReady(true),
+      (cause: unknown) => setFailure({ cause }),
+    );
   }, []);
   useEffect(() => {
-    if (isReady) void hideAsync();
+    if (!isReady) return;
+    void hideAsync();
+    return watchSync();
   }, [isReady]);
 
+  // An empty History would look like lost data. The error boundary offers another try.
+  if (failure) throw new Error('The device’s storage could not be read.', failure);
   if (!isReady) return null;
   return (
     <GestureHandlerRootView>

@@ -1,9 +1,9 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { setBackgroundColorAsync } from 'expo-system-ui';
-import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useLayoutEffect, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 
+import { forceSystemScheme, setWindowColor } from '@/features/core/systemAppearance';
 import { useSettings } from '@/features/settings/settingsStore';
 import { PALETTES } from '@/theme/palettes';
 import { ThemeScope } from '@/theme/ThemeScope';
@@ -14,7 +14,8 @@ export function AppTheme({ children }: { children: ReactNode }): ReactElement {
   const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = choice === 'system' ? deviceScheme : choice;
 
-  useEffect(() => void setBackgroundColorAsync(PALETTES[scheme].page), [scheme]);
+  useLayoutEffect(() => forceSystemScheme(choice === 'system' ? null : choice), [choice]);
+  useLayoutEffect(() => setWindowColor(PALETTES[scheme].page), [scheme]);
 
   const navigationTheme = useMemo(() => {
     const base = scheme === 'dark' ? DarkTheme : DefaultTheme;

@@ -1,4 +1,6 @@
-import { type Analysis, editsSchema, findingsSchema } from '@key-and-tempo/contract';
+import { type Analysis, findingsSchema } from '@key-and-tempo/contract';
+
+import { hasSeen, mergeRecord } from '@/features/history/store/mergeRecord';
 
 export type AudioDetails = Pick<
   Analysis,
@@ -32,27 +34,16 @@ export function pendingAnalysis(
 }
 
 /** What the server's answer changes in a row. Edits made during the upload are kept. */
-export function adoptAnswer(
-  row: Analysis,
-  answer: Analysis,
-  stampAfter: (version: string) => string,
-): Partial<Analysis> {
+export function adoptAnswer(row: Analysis, answer: Analysis): Partial<Analysis> {
+  if (answer.ownerId) return hasSeen(row, answer) ? {} : mergeRecord(row, answer);
   const { sizeBytes, durationSec, analyzedSec, status, errorCode } = answer;
-  const result = {
+  return {
     ...findingsSchema.parse(answer),
     sizeBytes,
     durationSec,
     analyzedSec,
     status,
     errorCode,
+    syncState: row.ownerId ? 'dirty' : 'local',
   };
-  if (!answer.ownerId) return { ...result, syncState: row.ownerId ? 'dirty' : 'local' };
-
-  const { remoteAudioPath, createdAt, updatedAt, changedAt } = answer;
-  const stored = { ...result, remoteAudioPath, createdAt, changedAt };
-  const isEdited =
-    JSON.stringify(editsSchema.parse(row)) !== JSON.stringify(editsSchema.parse(answer));
-  return isEdited
-    ? { ...stored, updatedAt: stampAfter(updatedAt), syncState: 'dirty' }
-    : { ...stored, updatedAt, syncState: 'synced' };
 }

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 
 import { useSession } from '@/features/account/sessionStore';
 import { ApiError, hasErrorCode } from '@/features/core/api/ApiError';
+import { clock } from '@/features/core/clock';
 import { audioSize, removeAudio } from '@/features/core/files/audioFiles';
 import { newId } from '@/features/core/newId';
 import { analysisStore } from '@/features/history/store/analysisStore';
@@ -40,7 +41,7 @@ export async function startAnalysis({ details, audio }: AudioInput): Promise<Run
   const isRecording = 'path' in audio;
   const localAudioPath = isRecording ? audio.path : `audio/${id}.${details.format}`;
   const ownerId = useSession.getState().session?.userId ?? null;
-  const createdAt = new Date().toISOString();
+  const createdAt = new Date(clock.now()).toISOString();
   await analysisStore.add(pendingAnalysis({ ...details, id, ownerId, localAudioPath, createdAt }));
 
   return runJob(id, {
@@ -125,9 +126,7 @@ async function analyzeRow(
     await analysisStore.remove(id);
     return 'cancelled';
   }
-  await analysisStore.update(id, (current) =>
-    adoptAnswer(current, answer, analysisStore.stampAfter),
-  );
+  await analysisStore.update(id, (current) => adoptAnswer(current, answer));
   return 'done';
 }
 
@@ -146,5 +145,8 @@ async function postAsOwnerOrGuest(
 }
 
 function markFailed(id: string, errorCode: FailureCode): Promise<void> {
-  return analysisStore.update(id, () => ({ status: 'failed', errorCode }));
+  // A sync may have brought the result while the upload's own answer was lost.
+  return analysisStore.update(id, ({ status }) =>
+    status === 'done' ? {} : { status: 'failed', errorCode },
+  );
 }

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -9,6 +9,8 @@ import { PageFrame } from '@/components/layout/PageFrame';
 import { usePagePadding } from '@/components/layout/pageMetrics';
 import { PageTitle } from '@/components/layout/PageTitle';
 import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import { useTheme } from '@/theme/ThemeScope';
 
 import { countAnalyses } from './describeAnalysis';
 import type { AnalysisItem } from './historyItems';
@@ -21,7 +23,7 @@ const keyOf = ({ analysis }: AnalysisItem): string => analysis.id;
 const FOLLOW_NEW_ROWS = { disabled: true };
 
 export function HistoryScreen(): ReactElement {
-  const { items, isCached } = useHistoryScreen();
+  const { items, cachedReason, isLoading, isRefreshing, refresh } = useHistoryScreen();
   const padding = usePagePadding();
   return (
     <PageFrame>
@@ -37,12 +39,32 @@ export function HistoryScreen(): ReactElement {
               title="History"
               subtitle={items.length > 0 ? countAnalyses(items.length) : undefined}
             />
-            {isCached && <Notice hue="caution" icon="offline" title="Showing cached results" />}
+            {cachedReason && (
+              <Notice
+                hue="caution"
+                icon="device"
+                title="Showing cached results"
+                detail={cachedReason}
+              />
+            )}
           </View>
         }
-        ListEmptyComponent={NoAnalyses}
+        ListEmptyComponent={isLoading ? Loading : NoAnalyses}
+        refreshing={isRefreshing}
+        onRefresh={refresh}
+        progressViewOffset={padding.paddingTop}
       />
     </PageFrame>
+  );
+}
+
+function Loading(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View className="items-center gap-3 py-12">
+      <ActivityIndicator aria-hidden color={colors.accent} />
+      <Text tone="faint">Loading your history…</Text>
+    </View>
   );
 }
 

@@ -22,10 +22,11 @@ interface RowSummaryProps {
 
 /** The lines under a row's title: the result or what became of it, then its date and sync state. */
 export function RowSummary({ analysis, isWorking }: RowSummaryProps): ReactElement {
-  const { icon, label } = WHEREABOUTS[analysis.syncState];
+  const isDone = analysis.status === 'done';
+  const { icon, label } = WHEREABOUTS[isDone ? analysis.syncState : 'local'];
   return (
     <>
-      {analysis.status === 'done' ? (
+      {isDone ? (
         <Text variant="subtitle" tone="secondary">
           <Value text={describeKey(currentKey(analysis))} isCorrected={!!analysis.keyOverride} />
           {' · '}

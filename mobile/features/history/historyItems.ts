@@ -1,6 +1,5 @@
 import type { Analysis } from '@key-and-tempo/contract';
 import { format } from 'date-fns/format';
-import { startOfDay } from 'date-fns/startOfDay';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { subDays } from 'date-fns/subDays';
 
@@ -16,10 +15,9 @@ interface Period {
   start: number;
 }
 
-function periodOf(time: number, now: number): Period {
-  const today = startOfDay(now);
+function periodOf(time: number, today: number): Period {
   const recent = [
-    { heading: 'Today', start: +today },
+    { heading: 'Today', start: today },
     { heading: 'Yesterday', start: +subDays(today, 1) },
     { heading: 'Previous 7 days', start: +subDays(today, 7) },
   ];
@@ -31,15 +29,15 @@ function periodOf(time: number, now: number): Period {
   );
 }
 
-/** Newest first by creation, so that renaming does not reorder them, in groups by date. */
-export function historyItems(analyses: Analysis[], now: number): AnalysisItem[] {
+/** Newest first by creation, so that renaming does not reorder. `today` is the last midnight. */
+export function historyItems(analyses: Analysis[], today: number): AnalysisItem[] {
   const dated = analyses
     .map((analysis) => ({ analysis, time: Date.parse(analysis.createdAt) }))
     .sort((a, b) => b.time - a.time || (a.analysis.id < b.analysis.id ? 1 : -1));
 
   let periodStart = Infinity;
   return dated.map(({ analysis, time }, index) => {
-    const period = time < periodStart ? periodOf(time, now) : null;
+    const period = time < periodStart ? periodOf(time, today) : null;
     periodStart = period?.start ?? periodStart;
     const isLast = (dated[index + 1]?.time ?? -Infinity) < periodStart;
     return { analysis, heading: period?.heading ?? null, isLast };

@@ -9,10 +9,17 @@ import { standInServer } from './standInServer';
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () =>
+  jest.requireActual('./listLayout'),
+);
 jest.mock('expo-audio', () => jest.requireActual('./fakeAudio'));
 jest.mock('expo-document-picker', () => jest.requireActual('./fakePicker'));
 jest.mock('expo-file-system', () => jest.requireActual('./fakeFileSystem'));
 jest.mock('expo-network', () => jest.requireActual('./fakeNetwork'));
+jest.mock('expo-secure-store', () => jest.requireActual('./fakeSecureStore'));
 
 beforeEach(async () => {
   jest.clearAllMocks();

@@ -1,17 +1,19 @@
 import type { Analysis } from '@key-and-tempo/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useSession, viewerId } from '@/features/account/sessionStore';
+import { clock } from '@/features/core/clock';
 import { removeAudio } from '@/features/core/files/audioFiles';
 
 import { createAnalysisStore } from './createAnalysisStore';
-import { isVisibleTo } from './visibility';
+import { isVisibleTo, visibleAnalyses } from './visibility';
 
 export const analysisStore = createAnalysisStore({
   storage: AsyncStorage,
   removeAudio,
-  now: Date.now,
+  now: clock.now,
 });
 
 export function useAnalysis(id: string): Analysis | undefined {
@@ -20,4 +22,10 @@ export function useAnalysis(id: string): Analysis | undefined {
     const analysis = analysisStore.find(id);
     return analysis && isVisibleTo(viewer, analysis) ? analysis : undefined;
   });
+}
+
+export function useVisibleAnalyses(): Analysis[] {
+  const rows = useStore(analysisStore.rows);
+  const viewer = useSession(viewerId);
+  return useMemo(() => visibleAnalyses(rows, viewer), [rows, viewer]);
 }

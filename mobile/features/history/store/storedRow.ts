@@ -16,6 +16,7 @@ const rowSchema = z.discriminatedUnion('syncState', [analysisSchema, pendingDele
 const storedSchema = z.object({ version: z.literal(FORMAT_VERSION), row: rowSchema });
 
 export type Row = z.infer<typeof rowSchema>;
+export type Rows = Readonly<Record<string, Row>>;
 
 export function encodeRow(row: Row): string {
   return JSON.stringify({ version: FORMAT_VERSION, row });

@@ -1,0 +1,102 @@
+import { emailSchema, SIGN_IN_CODE_LENGTH } from '@key-and-tempo/contract';
+import { useNavigation } from 'expo-router';
+import { useState } from 'react';
+
+import { leavePage } from '@/components/layout/HeaderButtons';
+import { hasErrorCode } from '@/features/core/api/ApiError';
+import { useIsOffline } from '@/features/core/network';
+
+import { requestCode, verifyCode } from './api';
+import { beginSession, useSession } from './sessionStore';
+import { describeProblem, NEEDS_CONNECTION, type Problem } from './signInProblems';
+
+type Task = 'send' | 'verify';
+
+export interface SignInState {
+  email: string;
+  code: string;
+  /** The address that the code went to. Null until one is sent. */
+  sentTo: string | null;
+  wasResent: boolean;
+  fieldError: string | null;
+  problem: Problem | null;
+  task: Task | null;
+  isBlocked: boolean;
+  setEmail: (text: string) => void;
+  setCode: (text: string) => void;
+  sendCode: () => void;
+  signIn: () => void;
+  changeAddress: () => void;
+}
+
+export function useSignInScreen(): SignInState {
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const [email, setEmail] = useState(useSession.getState().account?.email ?? '');
+  const [code, setCode] = useState('');
+  const [sent, setSent] = useState<{ to: string; again: boolean } | null>(null);
+  const [fieldError, setFieldError] = useState<string | null>(null);
+  const [problem, setProblem] = useState<Problem | null>(null);
+  const [task, setTask] = useState<Task | null>(null);
+  const isBlocked = isOffline || task !== null;
+
+  function clearErrors(): void {
+    setFieldError(null);
+    setProblem(null);
+  }
+
+  async function attempt(next: Task, work: () => Promise<void>): Promise<void> {
+    if (isBlocked) return;
+    clearErrors();
+    setTask(next);
+    try {
+      await work();
+    } catch (error) {
+      if (hasErrorCode(error, 'unauthorized')) setFieldError('Code not accepted');
+      else setProblem(describeProblem(error));
+    }
+    setTask(null);
+  }
+
+  return {
+    email,
+    code,
+    sentTo: sent?.to ?? null,
+    wasResent: sent?.again ?? false,
+    fieldError,
+    problem: isOffline ? NEEDS_CONNECTION : problem,
+    task,
+    isBlocked,
+    setEmail(text) {
+      setEmail(text);
+      setFieldError(null);
+    },
+    setCode(text) {
+      // A pasted code may come with spaces or words around it.
+      setCode(text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH));
+      setFieldError(null);
+    },
+    sendCode() {
+      const address = emailSchema.safeParse(email);
+      if (!address.success) return setFieldError(address.error.issues[0].message);
+      void attempt('send', async () => {
+        await requestCode(address.data);
+        setCode('');
+        setSent({ to: address.data, again: sent !== null });
+      });
+    },
+    signIn() {
+      if (!sent || code.length < SIGN_IN_CODE_LENGTH) {
+        return setFieldError(`Enter the ${SIGN_IN_CODE_LENGTH} digits from the e-mail.`);
+      }
+      void attempt('verify', async () => {
+        await beginSession(await verifyCode(sent.to, code), sent.to);
+        if (navigation.isFocused()) leavePage('/settings');
+      });
+    },
+    changeAddress() {
+      clearErrors();
+      setSent(null);
+    },
+  };
+}

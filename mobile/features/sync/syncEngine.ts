@@ -1,0 +1,21 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useStore } from 'zustand';
+
+import { clock } from '@/features/core/clock';
+import { audioSize } from '@/features/core/files/audioFiles';
+import { analysisStore } from '@/features/history/store/analysisStore';
+
+import { syncServer } from './api';
+import { createSyncEngine } from './createSyncEngine';
+
+export const syncEngine = createSyncEngine({
+  store: analysisStore,
+  storage: AsyncStorage,
+  server: syncServer,
+  hasAudio: async (path) => (await audioSize(path)) !== null,
+  now: clock.now,
+});
+
+export function useHasSyncFailed(): boolean {
+  return useStore(syncEngine.status, ({ failures }) => failures > 0);
+}
