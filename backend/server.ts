@@ -31,7 +31,7 @@ export async function startServer(config: Config, now = Date.now): Promise<Runni
   const { host, port, dataDir, limits, accountAudioBytes } = config;
   const uploads = await openUploadFolder(join(dataDir, 'uploads'), limits);
   const [pool, db, mailer, app] = await Promise.all([
-    startAnalysisPool(limits),
+    startAnalysisPool(limits, uploads.ownPrefix),
     openDatabase(config),
     createMailer(config.mail),
     createApp(config),

@@ -47,7 +47,8 @@ const settingsSchema = z
 
 /** Bounds that keep the server responsive. They are not settings. */
 const LIMITS = {
-  workers: Math.min(availableParallelism(), 4),
+  /** An analysis keeps two cores busy, one with ffmpeg. */
+  workers: Math.max(2, Math.min(Math.floor(availableParallelism() / 2), 4)),
   waitingAnalyses: 20,
   uploadsInFlight: 64,
   /** From the last byte, and under the 60 s after which the app gives up. */

@@ -5,8 +5,7 @@ import { ApiError, systemCode } from '../core/errors';
 
 /** From the file system, SQLite and PostgreSQL. */
 const DISK_FULL_CODES = new Set(['ENOSPC', 'EDQUOT', 'SQLITE_FULL', '53100']);
-/** Failed conditions of an audio request keep their status, which players act on. */
-const RANGE_STATUSES = new Set([412, 416]);
+const RANGE_NOT_SATISFIABLE = 416;
 
 export function answersWith<Schema>(body: Schema): {
   200: Schema;
@@ -35,9 +34,12 @@ export function replyWithError(
   if (cause) request.log.error({ err: cause }, `${request.method} ${request.routeOptions.url}`);
   if (retryAfterSec) reply.header('retry-after', retryAfterSec);
   if (errorCode === 'unauthorized') reply.header('www-authenticate', 'Bearer');
-  const { statusCode = 0 } = error as FastifyError;
+  // A player that asked for bytes past the end acts on this status and its Content-Range.
+  const { statusCode, headers = {} } = error as { statusCode?: number; headers?: object };
+  const isBadRange = statusCode === RANGE_NOT_SATISFIABLE;
+  if (isBadRange) reply.headers(headers);
   reply
-    .code(RANGE_STATUSES.has(statusCode) ? statusCode : STATUS_BY_ERROR_CODE[errorCode])
+    .code(isBadRange ? statusCode : STATUS_BY_ERROR_CODE[errorCode])
     .type('application/json')
     .send({ errorCode, message } satisfies ErrorBody);
 }

@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { mkdir, readdir, rename, rm, stat } from 'node:fs/promises';
+import { lstat, mkdir, readdir, rename, rm } from 'node:fs/promises';
 import { hostname } from 'node:os';
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
@@ -19,6 +19,8 @@ export interface TempFile {
 }
 
 export interface UploadFolder {
+  /** A path that starts with this is spared while the process lives, and swept up after it. */
+  ownPrefix: string;
   /** Lends a file for as long as `use` runs. Past the limit of uploads it throws `busy`. */
   withTempFile<Result>(use: (file: TempFile) => Promise<Result>): Promise<Result>;
   /** Resolves once every lent file is gone. */
@@ -48,7 +50,7 @@ function isAbandoned(name: string, modifiedAt: number, limits: Limits): boolean 
 async function removeAbandoned(folder: string, limits: Limits): Promise<void> {
   for (const name of await readdir(folder)) {
     const path = join(folder, name);
-    const file = await stat(path).catch(() => null);
+    const file = await lstat(path).catch(() => null);
     if (file && isAbandoned(name, file.mtimeMs, limits)) {
       await rm(path, { force: true, recursive: true });
     }
@@ -61,10 +63,11 @@ export async function openUploadFolder(folder: string, limits: Limits): Promise<
   // What another machine left can be told only by its age. A failed sweep is made up by the next.
   const sweeper = setInterval(() => removeAbandoned(folder, limits).catch(() => {}), 3_600_000);
   sweeper.unref();
+  const ownPrefix = join(folder, `${MACHINE}_${process.pid}_`);
   const inFlight = new Set<Promise<unknown>>();
 
   async function lend<Result>(use: (file: TempFile) => Promise<Result>): Promise<Result> {
-    let path = join(folder, `${MACHINE}_${process.pid}_${randomUUID()}`);
+    let path = ownPrefix + randomUUID();
     try {
       return await use({
         async write(content) {
@@ -85,6 +88,7 @@ export async function openUploadFolder(folder: string, limits: Limits): Promise<
   }
 
   return {
+    ownPrefix,
     async withTempFile(use) {
       if (inFlight.size >= limits.uploadsInFlight) throw serverBusy();
       const work = lend(use);

@@ -1,11 +1,21 @@
 import { execFile, spawn } from 'node:child_process';
-import type { Readable } from 'node:stream';
+import type { Readable, Writable } from 'node:stream';
 import { promisify } from 'node:util';
 
+export interface FfmpegArgs {
+  /** An input that comes before the file. */
+  firstInput?: string[];
+  input: string[];
+  output: string[];
+}
+
 export interface FfmpegRun {
+  stdin: Writable;
   output: Readable;
-  /** Rejects if ffmpeg is missing, crashes or is stopped. `ok` is false if it refuses the file. */
-  ended: Promise<{ ok: boolean; log: string }>;
+  /** The start of what ffmpeg has logged, each line marked with its level. */
+  log(): string;
+  /** Resolves to false if ffmpeg refuses the file. Rejects if it is missing, crashes or is stopped. */
+  succeeded: Promise<boolean>;
 }
 
 // Without these lists, a playlist under an audio name makes ffmpeg open other files.
@@ -13,7 +23,8 @@ const ONLY_AUDIO_FILES = [
   ...['-format_whitelist', 'mp3,wav,flac,ogg,mov'],
   ...['-protocol_whitelist', 'file'],
 ];
-const MAX_LOG_LENGTH = 8192;
+const PLAIN_LOG = ['-nostdin', '-nostats', '-hide_banner', '-v', 'level+info'];
+const MAX_LOG_LENGTH = 64 * 1024;
 const EXIT_CODE_AFTER_SIGNAL = 255;
 
 export async function requireFfmpeg(): Promise<void> {
@@ -23,37 +34,34 @@ export async function requireFfmpeg(): Promise<void> {
 }
 
 /** Runs ffmpeg on the first audio stream of the file at `path`, until it ends or `signal` fires. */
-export function runFfmpeg(
-  path: string,
-  args: { input: string[]; output: string[] },
-  signal: AbortSignal,
-): FfmpegRun {
+export function runFfmpeg(path: string, args: FfmpegArgs, signal: AbortSignal): FfmpegRun {
   signal.throwIfAborted();
-  const input = [...args.input, ...ONLY_AUDIO_FILES, '-i', `file:${path}`];
+  const { firstInput = [], input, output } = args;
   const child = spawn(
     'ffmpeg',
-    ['-nostdin', '-nostats', '-hide_banner', ...input, '-map', '0:a:0', ...args.output],
-    { stdio: ['ignore', 'pipe', 'pipe'], signal, killSignal: 'SIGKILL' },
+    [
+      ...[...PLAIN_LOG, ...firstInput],
+      ...[...input, ...ONLY_AUDIO_FILES, '-i', `file:${path}`],
+      ...['-map', `${args.firstInput ? 1 : 0}:a:0`, ...output],
+    ],
+    { signal, killSignal: 'SIGKILL' },
   );
   let log = '';
   child.stderr.on('data', (text) => {
     if (log.length < MAX_LOG_LENGTH) log += text;
   });
-  const ended: FfmpegRun['ended'] = new Promise((resolve, reject) => {
+  const succeeded = new Promise<boolean>((resolve, reject) => {
     child.on('error', (error) => {
       child.stdout.destroy(error);
       reject(error);
     });
     child.on('close', (code, killedBy) => {
-      if (killedBy || code === EXIT_CODE_AFTER_SIGNAL) {
-        reject(new Error(`ffmpeg was ended by ${killedBy ?? 'a signal'}`));
-      } else {
-        resolve({ ok: code === 0, log });
-      }
+      if (!killedBy && code !== EXIT_CODE_AFTER_SIGNAL) resolve(code === 0);
+      else reject(new Error(`ffmpeg was ended by ${killedBy ?? 'a signal'}`));
     });
   });
   // A caller that has stopped ffmpeg need not wait to hear that it failed.
-  ended.catch(() => {});
-  child.stdout.on('error', () => {});
-  return { output: child.stdout, ended };
+  succeeded.catch(() => {});
+  for (const stream of [child.stdin, child.stdout]) stream.on('error', () => {});
+  return { stdin: child.stdin, output: child.stdout, log: () => log, succeeded };
 }

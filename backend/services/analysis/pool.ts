@@ -22,7 +22,7 @@ const MESSAGE_BY_FAULT = {
 };
 
 /** Resolves once every worker is warm. */
-export async function startAnalysisPool(limits: Limits): Promise<AnalysisPool> {
+export async function startAnalysisPool(limits: Limits, linkPrefix: string): Promise<AnalysisPool> {
   const pool = new Piscina<Task | null, Outcome>({
     filename: new URL('./workerEntry.mjs', import.meta.url).href,
     name: 'runTask',
@@ -30,6 +30,7 @@ export async function startAnalysisPool(limits: Limits): Promise<AnalysisPool> {
     maxThreads: limits.workers,
     workerData: await bundleWorker(),
     execArgv: [],
+    resourceLimits: { maxYoungGenerationSizeMb: 4 },
     // An idle worker must keep its event loop running, to reap an ffmpeg that it has stopped.
     atomics: 'disabled',
   });
@@ -52,7 +53,7 @@ export async function startAnalysisPool(limits: Limits): Promise<AnalysisPool> {
       const deadline = setTimeout(tooSlow, limits.answerMs);
       signal.addEventListener('abort', () => cancel(signal.reason));
       pool
-        .run({ path, cancelPort }, { transferList: [cancelPort] })
+        .run({ path, linkPrefix, cancelPort }, { transferList: [cancelPort] })
         .then(resolve, reject)
         .finally(() => clearTimeout(deadline));
     });

@@ -3,9 +3,12 @@ import { type MessagePort, receiveMessageOnPort } from 'node:worker_threads';
 import { createAnalyser } from '../../dsp/analyser';
 import { SAMPLE_RATE } from '../../dsp/detector';
 import { analyseFile, type Outcome } from './analyseFile';
+import { createStandbyDecoder, type StandbyDecoder } from './standbyDecoder';
 
 export interface Task {
   path: string;
+  /** The start of any path at which the worker may put a temporary link. */
+  linkPrefix: string;
   /** Any message cancels the task. Piscina's own way would end the thread and orphan ffmpeg. */
   cancelPort: MessagePort;
 }
@@ -26,11 +29,18 @@ function warmUp(): void {
 
 warmUp();
 
-export async function runTask({ path, cancelPort }: Task): Promise<Outcome> {
+let standby: StandbyDecoder | undefined;
+
+export async function runTask({ path, linkPrefix, cancelPort }: Task): Promise<Outcome> {
+  const decoder = (standby ??= createStandbyDecoder(linkPrefix));
   const cancel = new AbortController();
   if (receiveMessageOnPort(cancelPort)) cancel.abort();
   cancelPort.once('message', () => cancel.abort());
-  return analyseFile(path, cancel.signal).finally(() => cancelPort.close());
+  return analyseFile(path, decoder, cancel.signal).finally(() => {
+    cancelPort.close();
+    // After the answer has gone.
+    setImmediate(() => decoder.prepare(path));
+  });
 }
 
 /** Answers once the thread has loaded and warmed up. */
