@@ -8,7 +8,7 @@ import { ApiError, serverBusy } from '../../core/errors';
 import type { Measurement, Outcome } from './analyseFile';
 import { requireFfmpeg } from './ffmpeg';
 import type { Task } from './worker';
-import { bundleWorker } from './workerBundle';
+import { workerSource } from './workerBundle';
 
 export interface AnalysisPool {
   /** Throws an `ApiError` for audio that cannot be analysed and for a full queue. */
@@ -28,7 +28,7 @@ export async function startAnalysisPool(limits: Limits, linkPrefix: string): Pro
     name: 'runTask',
     minThreads: limits.workers,
     maxThreads: limits.workers,
-    workerData: await bundleWorker(),
+    workerData: await workerSource(),
     execArgv: [],
     resourceLimits: { maxYoungGenerationSizeMb: 4 },
     // An idle worker must keep its event loop running, to reap an ffmpeg that it has stopped.

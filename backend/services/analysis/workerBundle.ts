@@ -16,7 +16,7 @@ const leaveFftInPlace: Plugin = {
  * Compiles worker.ts once for all threads. Loading TypeScript in each would give every worker a
  * loader thread and a compiler process of its own, at about 60 MB a worker.
  */
-export async function bundleWorker(): Promise<string> {
+async function bundleWorker(): Promise<string> {
   const { outputFiles } = await build({
     entryPoints: [fileURLToPath(new URL('./worker.ts', import.meta.url))],
     bundle: true,
@@ -28,3 +28,8 @@ export async function bundleWorker(): Promise<string> {
   }).finally(stop);
   return outputFiles[0].text;
 }
+
+let bundle: Promise<string> | undefined;
+
+/** Built once per process, because stopping the compiler would strand a second build. */
+export const workerSource = (): Promise<string> => (bundle ??= bundleWorker());

@@ -1,0 +1,102 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+
+import { assertRefused, deviceRecord } from './support/api';
+import { eventually, pausedContent, toneWav } from './support/files';
+import { startTestServer } from './support/testServer';
+
+const WAV = toneWav(5);
+const server = await startTestServer({ ACCOUNT_AUDIO_MB: String((2.5 * WAV.length) / 1024 ** 2) });
+
+test('a signed-in upload is stored, and its audio streams whole or by Range', async () => {
+  const user = await server.signIn();
+  const { body } = await user.upload(WAV, { name: 'take.wav' });
+  assert.deepEqual([body.ownerId, body.syncState], [user.userId, 'synced']);
+  assert.deepEqual(await user.list(), [body]);
+
+  const play = (range?: string) =>
+    user.send(body.remoteAudioPath!, { headers: range && { range } });
+  const whole = await play();
+  assert.equal(whole.headers.get('content-type'), 'audio/wav');
+  assert.equal(whole.headers.get('cache-control'), 'private, no-store');
+  assert.ok(WAV.equals(Buffer.from(await whole.arrayBuffer())));
+
+  for (const [range, start, end] of [
+    ['bytes=100-199', 100, 199],
+    ['bytes=-10', WAV.length - 10, WAV.length - 1],
+    ['bytes=80000-', 80_000, WAV.length - 1],
+  ] as const) {
+    const part = await play(range);
+    assert.equal(part.status, 206);
+    assert.equal(part.headers.get('content-range'), `bytes ${start}-${end}/${WAV.length}`);
+    assert.deepEqual(Buffer.from(await part.arrayBuffer()), WAV.subarray(start, end + 1));
+  }
+  const beyond = await play('bytes=9000000-');
+  assert.equal(beyond.status, 416);
+  assert.equal(beyond.headers.get('content-range'), `bytes */${WAV.length}`);
+  assert.equal((await beyond.json()).errorCode, 'bad_request');
+});
+
+test('repeating an id gives one record, with its edits and dates kept', async () => {
+  const user = await server.signIn();
+  const fields = { id: randomUUID().toUpperCase() };
+  const [first, second] = await Promise.all([1, 2].map(() => user.upload(WAV, { fields })));
+  assert.deepEqual(first.body, second.body);
+  const edit = { ...first.body, title: 'Renamed', updatedAt: '2999-01-01T00:00:00Z' };
+  const { body: renamed } = await user.put(edit);
+  assert.deepEqual((await user.upload(WAV, { fields })).body, renamed);
+  assert.deepEqual(await user.list(), [renamed]);
+  assert.equal(server.audioFiles(user.userId).length, 1);
+});
+
+test('audio that follows a PUT joins its row, and other devices hear of it', async () => {
+  const user = await server.signIn();
+  const { body: row } = await user.put(deviceRecord({ title: 'Mine', bpmOverride: 70 }));
+  const { body } = await user.upload(WAV, { fields: { id: row.id } });
+  assert.deepEqual(
+    [body.title, body.bpmOverride, body.createdAt, body.updatedAt, body.remoteAudioPath],
+    ['Mine', 70, row.createdAt, row.updatedAt, `/analyses/${row.id}/audio`],
+  );
+  assert.deepEqual(await user.list(row.changedAt), [body]);
+});
+
+test('a failed upload stores nothing', async () => {
+  const user = await server.signIn();
+  assertRefused(await user.upload(toneWav(2)), 'too_short');
+  assert.deepEqual([await user.list(), server.audioFiles(user.userId)], [[], []]);
+});
+
+test('a row deleted during its upload stays deleted', async () => {
+  const user = await server.signIn();
+  const [id, content] = [randomUUID(), pausedContent(WAV)];
+  const answer = user.upload(content.chunks, { fields: { id } });
+  await eventually('the upload has begun', () => server.tempFiles().length);
+  const { body: tombstone } = await user.remove(id);
+  content.finish();
+  assert.deepEqual((await answer).body, tombstone);
+  assert.deepEqual([server.audioFiles(user.userId), server.tempFiles()], [[], []]);
+});
+
+test('past the account’s quota results still sync, and deleting makes room', async () => {
+  const user = await server.signIn();
+  const answers = await Promise.all([1, 2, 3].map(() => user.upload(WAV)));
+  const rows = await user.list();
+  assert.deepEqual(
+    answers.map(({ status }) => status),
+    [200, 200, 200],
+  );
+  assert.deepEqual(
+    rows.map((row) => Boolean(row.remoteAudioPath)),
+    [true, true, false],
+  );
+  assert.equal(server.audioFiles(user.userId).length, 2);
+
+  await user.remove(rows[0].id);
+  assertRefused(await user.call('GET', rows[0].remoteAudioPath), 'not_found');
+  assert.equal(server.audioFiles(user.userId).length, 1);
+  assert.ok((await user.upload(WAV, { fields: { id: rows[2].id } })).body.remoteAudioPath);
+
+  await user.call('DELETE', '/analyses');
+  assert.deepEqual([server.audioFiles(user.userId), server.tempFiles()], [[], []]);
+});

@@ -1,0 +1,113 @@
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import fs, { existsSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { afterEach, test } from 'node:test';
+
+import { assertRefused } from './support/api';
+import { eventually, pausedContent, tempFolder, toneWav } from './support/files';
+import { startTestServer } from './support/testServer';
+
+const WAV = toneWav(5);
+const REAL_FFMPEG = execFileSync('which', ['ffmpeg']).toString().trim();
+
+// The servers of this file find ffmpeg only in `bin`, where a test can swap it.
+const bin = tempFolder();
+const [ffmpeg, pidFile] = [join(bin, 'ffmpeg'), join(bin, 'pid')];
+process.env.PATH = bin;
+
+// A swapped ffmpeg must be started anew. So it never stands by, and the tests' files have another
+// extension than the file that the real one last saw.
+const REFUSE_STANDBY = 'case "$*" in *pipe:0*) exit;; esac';
+const AS_WAV = { name: 'song.wav' };
+
+function useFfmpeg(script?: string) {
+  for (const path of [ffmpeg, pidFile]) rmSync(path, { force: true });
+  if (script) writeFileSync(ffmpeg, `#!/bin/sh\n${REFUSE_STANDBY}\n${script}\n`, { mode: 0o755 });
+  else symlinkSync(REAL_FFMPEG, ffmpeg);
+}
+const useHungFfmpeg = () => useFfmpeg(`echo $$ > "${pidFile}"; exec /bin/sleep 600`);
+const hungPid = () => existsSync(pidFile) && Number(readFileSync(pidFile, 'utf8'));
+
+function isGone(pid: number) {
+  try {
+    return !process.kill(pid, 0);
+  } catch {
+    return true;
+  }
+}
+
+useFfmpeg();
+const server = await startTestServer({}, { waitingAnalyses: 1, uploadsInFlight: 3 });
+const { guest } = server;
+
+function startCancellable(content: Parameters<typeof guest.upload>[0]) {
+  const controller = new AbortController();
+  const answer = guest.upload(content, { ...AS_WAV, signal: controller.signal });
+  const ended = answer.catch(() => {});
+  return { answer, cancel: () => (controller.abort(), ended) };
+}
+
+afterEach(async () => {
+  useFfmpeg();
+  await eventually('the temporary files are gone', () => server.tempFiles().length === 0);
+  assert.equal((await guest.upload(WAV)).status, 200);
+});
+
+test('a client that goes away during the analysis stops its ffmpeg', async () => {
+  useHungFfmpeg();
+  const upload = startCancellable(WAV);
+  await eventually('ffmpeg runs', hungPid);
+  const pid = Number(hungPid());
+  await upload.cancel();
+  await eventually('ffmpeg has ended', () => isGone(pid));
+});
+
+test('past the queue an upload gets busy with Retry-After, and /health answers', async () => {
+  useHungFfmpeg();
+  const running = startCancellable(WAV);
+  await eventually('ffmpeg runs', hungPid);
+  const others = [startCancellable(WAV), startCancellable(WAV)];
+  const refused = await Promise.race(others.map(({ answer }) => answer));
+  assertRefused(refused, 'busy');
+  assert.ok(Number(refused.headers['retry-after']) > 0);
+  assert.equal((await guest.call('GET', '/health')).status, 200);
+  await Promise.all([...others, running].map(({ cancel }) => cancel()));
+});
+
+test('too many uploads in flight get busy, and abandoned ones free their places', async () => {
+  const paused = [1, 2, 3].map(() => startCancellable(pausedContent(WAV).chunks));
+  await eventually('all have begun', () => server.tempFiles().length === 3);
+  assertRefused(await guest.upload(Buffer.alloc(20e6)), 'busy');
+  await Promise.all(paused.map(({ cancel }) => cancel()));
+});
+
+test('a missing or killed ffmpeg is the server’s fault, not the file’s', async () => {
+  rmSync(ffmpeg);
+  assertRefused(await guest.upload(WAV, AS_WAV), 'internal');
+  useFfmpeg('/bin/dd if=/dev/zero bs=88200 count=9; kill -9 $$');
+  assertRefused(await guest.upload(WAV, AS_WAV), 'internal');
+});
+
+test('a full disk is a clear error', async ({ mock }) => {
+  const full = Object.assign(new Error('No space left'), { code: 'ENOSPC', syscall: 'write' });
+  for (const method of ['write', 'writev'] as const) {
+    mock.method(fs, method, (...args) => args.at(-1)(full));
+  }
+  const answer = await guest.upload(Buffer.alloc(20e6)).finally(() => mock.restoreAll());
+  assertRefused(answer, 'storage_full');
+});
+
+test('a hung ffmpeg is ended when time runs out', async () => {
+  const impatient = await startTestServer({}, { answerMs: 1000 });
+  useHungFfmpeg();
+  assertRefused(await impatient.guest.upload(WAV), 'busy');
+  await eventually('ffmpeg has ended', () => !hungPid() || isGone(Number(hungPid())));
+  assert.deepEqual(impatient.tempFiles(), []);
+});
+
+test('a stalled upload is cut off', async () => {
+  const impatient = await startTestServer({}, { stallMs: 300 });
+  await assert.rejects(impatient.guest.upload(pausedContent(WAV).chunks));
+  await eventually('its file is gone', () => impatient.tempFiles().length === 0);
+});
