@@ -10,6 +10,10 @@ import { PALETTES } from './theme/palettes';
 const isRelease = process.env.APP_ENV === 'production';
 const appId = isRelease ? 'app.keyandtempo' : 'app.keyandtempo.dev';
 
+if (isRelease && !process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
+  throw new Error('A release build needs EXPO_PUBLIC_API_URL to be an https:// address.');
+}
+
 const config: ExpoConfig = {
   name: 'Key & Tempo',
   slug: 'key-and-tempo',
@@ -33,6 +37,7 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
     ],
   },
   web: { output: 'single', favicon: './assets/icon.png' },

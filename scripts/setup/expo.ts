@@ -8,7 +8,8 @@ import { ROOT, stopWith } from './commands';
 
 export const MOBILE = join(ROOT, 'mobile');
 export const EXPO_CLI = createRequire(join(MOBILE, 'package.json')).resolve('expo/bin/cli');
-export const EXPO_ENV = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+/** These commands never make a phone release, even beside a production server. */
+export const EXPO_ENV = { ...process.env, APP_ENV: '', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 /** `WEB_DIR` moves the web build, so that two checks can run side by side. */
 export const WEB_DIR = resolve(process.env.WEB_DIR || join(MOBILE, 'dist', 'web'));
