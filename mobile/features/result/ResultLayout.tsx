@@ -28,7 +28,7 @@ export function ResultLayout(props: ResultLayoutProps): ReactElement {
             contentContainerStyle={[
               padding,
               { paddingBottom: GUTTER },
-              hasTwoColumns && { paddingRight: GUTTER / 2 },
+              hasTwoColumns && { paddingRight: GUTTER / 2, paddingBottom: GUTTER / 4 },
             ]}
           >
             <View className="gap-3">
@@ -39,7 +39,7 @@ export function ResultLayout(props: ResultLayoutProps): ReactElement {
           </ScrollView>
           {player && (
             <View
-              className={`bg-card ${hasTwoColumns ? 'mr-2 rounded-card p-4' : 'border-t border-line pt-2'}`}
+              className={`bg-card ${hasTwoColumns ? 'mr-2 mt-2 rounded-card px-4 py-3' : 'border-t border-line pt-2'}`}
               style={
                 hasTwoColumns
                   ? { marginLeft: paddingLeft, marginBottom: padding.paddingBottom }

@@ -1,7 +1,7 @@
 export const TILE_GAP = 8;
 const TILE_PADDING = 8;
 
-// The widest line of text that each kind of tile holds, at normal text size.
+// The widest line of text that each size of tile holds, at normal text size.
 const TEXT_WIDTH = { compact: 62, regular: 84, roomy: 104 };
 
 export type CardSize = keyof typeof TEXT_WIDTH;
@@ -31,8 +31,7 @@ export function chordGridLayout(width: number, textScale: number): GridLayout & 
   const columns = fits('regular', 7, width, textScale)
     ? 7
     : ([4, 3, 2].find((count) => fits('compact', count, width, textScale)) ?? 1);
-  // A grid of three rows or more is tall enough without larger cards.
-  const sizes: CardSize[] = columns >= 4 ? ['roomy', 'regular'] : ['regular'];
+  const sizes: CardSize[] = ['roomy', 'regular'];
   const size = sizes.find((wanted) => fits(wanted, columns, width, textScale)) ?? 'compact';
   return { columns, rows: CHORD_ROWS[columns], size };
 }

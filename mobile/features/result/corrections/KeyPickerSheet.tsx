@@ -36,7 +36,7 @@ export function KeyPickerSheet({ analysis, onClose }: EditorProps): ReactElement
   }
 
   return (
-    <Sheet title="Key" subtitle="Tap a key to hear its home chord." onClose={onClose}>
+    <Sheet title="Key" subtitle="Tap one to hear it." onClose={onClose}>
       <KeyChoices mode="major" chosen={chosen} markOf={markOf} onChoose={listen} />
       <KeyChoices mode="minor" chosen={chosen} markOf={markOf} onChoose={listen} />
       {sound.hasFailed && <Notice {...SOUND_FAILED} />}

@@ -1,5 +1,6 @@
 import type { Key } from '@key-and-tempo/contract';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { diatonicChords } from '@/features/theory/chords';
 import { useTextScale } from '@/theme/useTextScale';
@@ -14,8 +15,14 @@ interface ChordGridProps {
   onOpen: (degree: number) => void;
 }
 
+/** A window this large both ways, at normal text size, has height to spare for taller cards. */
+const SPACIOUS_FROM = 700;
+
 export function ChordGrid({ musicKey, width, onOpen }: ChordGridProps): ReactElement {
-  const layout = chordGridLayout(width, useTextScale());
+  const textScale = useTextScale();
+  const window = useWindowDimensions();
+  const isSpacious = Math.min(window.width, window.height) >= SPACIOUS_FROM * textScale;
+  const layout = chordGridLayout(width, textScale);
   return (
     <TileGrid layout={layout}>
       {diatonicChords(musicKey).map((chord) => (
@@ -23,6 +30,7 @@ export function ChordGrid({ musicKey, width, onOpen }: ChordGridProps): ReactEle
           key={chord.degree}
           chord={chord}
           size={layout.size}
+          isTall={isSpacious}
           onPress={() => onOpen(chord.degree)}
         />
       ))}

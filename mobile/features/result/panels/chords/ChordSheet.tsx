@@ -10,6 +10,7 @@ import { Sheet } from '@/components/Sheet';
 import { SOUND_FAILED, useChordSound } from '@/features/chordSound/useChordSound';
 import { diatonicChords, spokenChord } from '@/features/theory/chords';
 import { keyName } from '@/features/theory/keys';
+import { useTextScale } from '@/theme/useTextScale';
 
 import { ChordFacts } from './ChordFacts';
 import { GuitarDiagram } from './GuitarDiagram';
@@ -23,9 +24,13 @@ interface ChordSheetProps {
   onClose: () => void;
 }
 
+/** Past this text size, "diminished" is wider than a small phone's title. */
+const LARGE_TEXT = 1.4;
+
 export function ChordSheet(props: ChordSheetProps): ReactElement {
   const { musicKey, degree, tuningCents, onStep, onClose } = props;
   const sound = useChordSound(tuningCents);
+  const isTextLarge = useTextScale() > LARGE_TEXT;
   const chords = diatonicChords(musicKey);
   const chord = chords[degree - 1];
 
@@ -37,14 +42,18 @@ export function ChordSheet(props: ChordSheetProps): ReactElement {
 
   return (
     <Sheet
-      title={chord.name}
+      title={isTextLarge ? chord.name.replace('diminished', 'dim') : chord.name}
       subtitle={`Chord ${degree} of ${keyName(musicKey)}`}
       onClose={onClose}
     >
       <ChordFacts chord={chord} />
       <Card flush className="flex-row items-center justify-center gap-3 p-3">
-        <GuitarDiagram chord={chord} />
-        <Keyboard chord={chord} />
+        <View className="max-w-[170px] flex-[4]">
+          <GuitarDiagram chord={chord} />
+        </View>
+        <View className="max-w-[250px] flex-[5]">
+          <Keyboard chord={chord} />
+        </View>
       </Card>
       {sound.hasFailed && <Notice {...SOUND_FAILED} />}
       {/* Last, so that they stay under the thumb as the sheet's height changes. */}

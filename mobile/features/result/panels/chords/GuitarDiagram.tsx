@@ -45,7 +45,6 @@ export function GuitarDiagram({ chord }: { chord: Chord }): ReactElement {
       accessible
       role="img"
       aria-label={spokenShape(shape)}
-      className="max-w-[170px] flex-[4]"
       style={{ aspectRatio: WIDTH / HEIGHT }}
     >
       <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`} fill="none">

@@ -42,7 +42,6 @@ export function Keyboard({ chord }: { chord: Chord }): ReactElement {
       accessible
       role="img"
       aria-label={`Keyboard: ${spoken(chord.notes.join(', '))}`}
-      className="max-w-[250px] flex-[5]"
       style={{ aspectRatio: WIDTH / HEIGHT }}
     >
       <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>

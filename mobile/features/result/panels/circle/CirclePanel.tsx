@@ -15,7 +15,7 @@ interface CirclePanelProps {
   width: number;
 }
 
-const CARD_PADDING = 12;
+const CARD_PADDING = 8;
 /** At this size the inner ring's segments are 44 points wide. */
 const THUMB_SIZE = 310;
 const LARGEST_SIZE = 520;
@@ -35,7 +35,7 @@ export function CirclePanel({ musicKey, isCorrected, width }: CirclePanelProps):
   }
 
   return (
-    <Card flush style={{ paddingTop: CARD_PADDING }}>
+    <Card flush className="pt-3">
       <CircleOfFifths
         musicKey={musicKey}
         markName={markName}
