@@ -23,20 +23,22 @@ export function Row(props: RowProps): ReactElement {
     <>
       {icon && <Icon name={icon} color={destructive ? 'danger' : 'gold'} />}
       <View className="flex-1">
-        <Text variant="row" tone={destructive ? 'danger' : 'ink'}>
-          {title}
-        </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text variant="row" tone={destructive ? 'danger' : 'ink'} className="max-w-full">
+            {title}
+          </Text>
+          {!!value && (
+            <Text variant="subtitle" tone="faint" className="max-w-full">
+              {value}
+            </Text>
+          )}
+        </View>
         {detail && (
           <Text variant="detail" tone="faint">
             {detail}
           </Text>
         )}
       </View>
-      {value && (
-        <Text variant="subtitle" tone="faint" className="shrink text-right">
-          {value}
-        </Text>
-      )}
       {onPress && !destructive && <Icon name="forward" size={18} color="faint" />}
     </>
   );
