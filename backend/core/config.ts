@@ -1,4 +1,4 @@
-import { statSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { join, resolve } from 'node:path';
 
@@ -9,8 +9,7 @@ const wholeNumber = (min: number, max = Number.MAX_SAFE_INTEGER) => {
   return z.coerce.number(rule).int(rule).min(min, rule).max(max, rule);
 };
 
-const hasIndexPage = (folder: string): boolean =>
-  Boolean(statSync(join(folder, 'index.html'), { throwIfNoEntry: false }));
+const hasIndexPage = (folder: string): boolean => existsSync(join(folder, 'index.html'));
 
 const settingsSchema = z
   .object({

@@ -53,3 +53,17 @@ test('a long MP3 is measured by its packets, since its first frames mislead', ()
   };
   return assertExcerpted(lateSong(mp3(SILENCE, '16k'), mp3(SONG, '32k'), 100), 'set.mp3', 100);
 });
+
+test('chained Ogg, which cannot be sought in, still has 20 minutes analysed', async () => {
+  const path = writeAudioFile(join(tempFolder(), 'link.ogg'), SONG, { sampleRate });
+  const content = Buffer.concat(Array(25).fill(readFileSync(path)));
+  await assertExcerpted(content, 'radio.ogg', 25);
+});
+
+test('a cut-off file whose header claims over 20 minutes is analysed whole', async () => {
+  const outputArgs = ['-af', `apad=whole_dur=${2 * MAX_ANALYZED_SEC}`];
+  const path = writeAudioFile(join(tempFolder(), 'set.flac'), SONG, { sampleRate, outputArgs });
+  const { body } = await guest.upload(readFileSync(path).subarray(0, 200_000), { name: 'a.flac' });
+  assert.ok(body.durationSec < PIECE_SEC, `${body.durationSec} s`);
+  assert.equal(body.analyzedSec, body.durationSec);
+});

@@ -1,18 +1,15 @@
-import { stat } from 'node:fs/promises';
-
 import { type Findings, MAX_ANALYZED_SEC, MIN_DURATION_SEC } from '@key-and-tempo/contract';
 
 import { createAnalyser } from '../../dsp/analyser';
-import { SAMPLE_RATE } from '../../dsp/detector';
 import {
-  decodeExcerpt,
-  type Excerpt,
   type Header,
   loggedErrors,
   readHeader,
   scanLength,
+  secondsIn,
   stereoBlocks,
 } from './decoder';
+import { analyseExcerpts } from './excerpts';
 import type { FfmpegRun } from './ffmpeg';
 import type { StandbyDecoder } from './standbyDecoder';
 
@@ -25,14 +22,9 @@ export type Outcome = Measurement | 'decode_error' | 'too_short';
 
 /** Encoders pad the end, which must not tip exactly 20 minutes into excerpts. */
 const LONGEST_WHOLE_SEC = MAX_ANALYZED_SEC + 0.5;
-const EXCERPTS = 8;
-const EXCERPT_SEC = MAX_ANALYZED_SEC / EXCERPTS;
-/** To reach a time in an MP3, ffmpeg reads all before it. Past this, it is given a byte instead. */
-const LONGEST_EXACT_MP3_SEEK_SEC = 3600;
 /** Noise can pass for a few frames of MP3, with errors around them. */
 const STRAY_FRAMES_SEC = 1;
 
-const secondsIn = (stereo: Float32Array): number => stereo.length / 2 / SAMPLE_RATE;
 const rounded = (seconds: number): number => Math.round(seconds * 100) / 100;
 const isHeader = (result: Outcome | Header): result is Header =>
   typeof result === 'object' && 'isMp3' in result;
@@ -68,32 +60,6 @@ async function analyseWhole(run: FfmpegRun, trustHeader: boolean): Promise<Outco
   const isNoise = (): boolean => seconds < STRAY_FRAMES_SEC && loggedErrors(run);
   if (!(await run.succeeded) || isNoise()) return 'decode_error';
   return findings ? { ...findings, durationSec, analyzedSec: durationSec } : 'too_short';
-}
-
-/** The first excerpt starts with the audio, and the last ends with it. */
-function spreadExcerpts({ seconds, isMp3 }: Header, sizeBytes: number): Excerpt[] {
-  return Array.from({ length: EXCERPTS }, (_, index) => {
-    const at = (index * (seconds - EXCERPT_SEC)) / (EXCERPTS - 1);
-    const byBytes = isMp3 && seconds > LONGEST_EXACT_MP3_SEEK_SEC && at > 0;
-    const start = byBytes ? { bytes: Math.floor((sizeBytes * at) / seconds) } : { seconds: at };
-    return { start, seconds: EXCERPT_SEC };
-  });
-}
-
-async function analyseExcerpts(path: string, header: Header, signal: AbortSignal) {
-  const analyser = createAnalyser();
-  let seconds = 0;
-  for (const excerpt of spreadExcerpts(header, (await stat(path)).size)) {
-    const run = decodeExcerpt(path, excerpt, signal);
-    for await (const block of stereoBlocks(run)) {
-      analyser.push(block);
-      seconds += secondsIn(block);
-    }
-    analyser.cut();
-    // A damaged stretch only lowers `analyzedSec`, but a crash must not pass unseen.
-    await run.succeeded;
-  }
-  return { ...analyser.finish(), analyzedSec: Math.min(MAX_ANALYZED_SEC, Math.round(seconds)) };
 }
 
 /**

@@ -44,6 +44,8 @@ export async function* stereoBlocks({ output }: FfmpegRun): AsyncGenerator<Float
   yield block.subarray(0, 2 * Math.floor(filled / FRAME_BYTES));
 }
 
+export const secondsIn = (stereo: Float32Array): number => stereo.length / 2 / SAMPLE_RATE;
+
 export interface Header {
   /** What the file claims, which can be wrong. It is 0 if the file does not say. */
   seconds: number;

@@ -17,7 +17,8 @@ export interface AnalysisPool {
 }
 
 const MESSAGE_BY_FAULT = {
-  decode_error: 'This file can’t be read as audio. It may be damaged: try another copy.',
+  decode_error:
+    'This file can’t be read as audio. It may be damaged or unusually encoded. Try another copy.',
   too_short: `This audio is too short. Use at least ${MIN_DURATION_SEC} seconds.`,
 };
 
@@ -34,6 +35,8 @@ export async function startAnalysisPool(limits: Limits, linkPrefix: string): Pro
     // An idle worker must keep its event loop running, to reap an ffmpeg that it has stopped.
     atomics: 'disabled',
   });
+  // A worker that fails between tasks is replaced. Unheard, the event would end the process.
+  pool.on('error', (error) => console.error('An analysis worker failed:', error));
   const warmUps = Array.from({ length: limits.workers }, () => pool.run(null, { name: 'ready' }));
   await Promise.all([requireFfmpeg(), ...warmUps]).catch(async (error: unknown) => {
     await pool.destroy();

@@ -19,6 +19,16 @@ export interface StandbyDecoder {
 
 const WAIT_FOR_STDIN = ['-f', 'u8', '-i', 'pipe:0'];
 
+/** Some file systems have no links. */
+function tryLink(path: string, link: string): boolean {
+  try {
+    symlinkSync(path, link);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 /** Links are made at paths that start with `linkPrefix`. */
 export function createStandbyDecoder(linkPrefix: string): StandbyDecoder {
   let waiting: { link: string; run: FfmpegRun; stopper: AbortController } | undefined;
@@ -28,7 +38,7 @@ export function createStandbyDecoder(linkPrefix: string): StandbyDecoder {
       signal.throwIfAborted();
       const standby = waiting;
       waiting = undefined;
-      if (!standby || extname(standby.link) !== extname(path)) {
+      if (!standby || extname(standby.link) !== extname(path) || !tryLink(path, standby.link)) {
         standby?.stopper.abort();
         return runFfmpeg(path, DECODE_ARGS, signal);
       }
@@ -36,7 +46,6 @@ export function createStandbyDecoder(linkPrefix: string): StandbyDecoder {
         standby.stopper.abort();
         rmSync(standby.link, { force: true });
       });
-      symlinkSync(path, standby.link);
       standby.run.stdin.end();
       return standby.run;
     },

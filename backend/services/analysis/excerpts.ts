@@ -1,0 +1,60 @@
+import { stat } from 'node:fs/promises';
+
+import { type Findings, MAX_ANALYZED_SEC } from '@key-and-tempo/contract';
+
+import { createAnalyser } from '../../dsp/analyser';
+import { decodeExcerpt, type Excerpt, type Header, secondsIn, stereoBlocks } from './decoder';
+
+export interface ExcerptFindings extends Findings {
+  analyzedSec: number;
+}
+
+const EXCERPTS = 8;
+const EXCERPT_SEC = MAX_ANALYZED_SEC / EXCERPTS;
+const OPENING: Excerpt = { start: { seconds: 0 }, seconds: MAX_ANALYZED_SEC };
+/** To reach a time in an MP3, ffmpeg reads all before it. Past this, it is given a byte instead. */
+const LONGEST_EXACT_MP3_SEEK_SEC = 3600;
+/** Once the excerpts have missed this much, seeking in the file is taken not to work. */
+const MOST_MISSED_SEC = 1.5 * EXCERPT_SEC;
+
+/** The first excerpt starts with the audio, and the last ends with it. */
+function spreadExcerpts({ seconds, isMp3 }: Header, sizeBytes: number): Excerpt[] {
+  return Array.from({ length: EXCERPTS }, (_, index) => {
+    const at = (index * (seconds - EXCERPT_SEC)) / (EXCERPTS - 1);
+    const byBytes = isMp3 && seconds > LONGEST_EXACT_MP3_SEEK_SEC && at > 0;
+    const start = byBytes ? { bytes: Math.floor((sizeBytes * at) / seconds) } : { seconds: at };
+    return { start, seconds: EXCERPT_SEC };
+  });
+}
+
+async function analyse(
+  path: string,
+  excerpts: Excerpt[],
+  signal: AbortSignal,
+): Promise<ExcerptFindings> {
+  const analyser = createAnalyser();
+  let [wantedSec, heardSec] = [0, 0];
+  for (const excerpt of excerpts) {
+    // ffmpeg cannot seek in chained Ogg, which is how radio is recorded.
+    if (wantedSec - heardSec > MOST_MISSED_SEC) return analyse(path, [OPENING], signal);
+    wantedSec += excerpt.seconds;
+    const run = decodeExcerpt(path, excerpt, signal);
+    for await (const block of stereoBlocks(run)) {
+      analyser.push(block);
+      heardSec += secondsIn(block);
+    }
+    analyser.cut();
+    // A damaged stretch only lowers `analyzedSec`, but a crash must not pass unseen.
+    await run.succeeded;
+  }
+  return { ...analyser.finish(), analyzedSec: Math.min(MAX_ANALYZED_SEC, Math.round(heardSec)) };
+}
+
+/** Analyses 20 minutes, spread evenly over the length in `header`. */
+export async function analyseExcerpts(
+  path: string,
+  header: Header,
+  signal: AbortSignal,
+): Promise<ExcerptFindings> {
+  return analyse(path, spreadExcerpts(header, (await stat(path)).size), signal);
+}
