@@ -1,0 +1,51 @@
+import { PitchDetector } from 'pitchy';
+
+import { FRAME_LENGTH } from './frameCutter';
+import { isSameNote } from './notes';
+
+const MIN_HZ = 30;
+const MAX_HZ = 1000;
+const MIN_CLARITY = 0.8;
+
+// pitchy takes the shortest period whose fit reaches this share of the best one.
+const LEAN = { neutral: 0.9, lower: 0.999, higher: 0.75 };
+/** How much clearer a low note must be than its own overtone to count as still sounding. */
+const MIN_CLARITY_GAIN = 0.003;
+
+interface Estimate {
+  hz: number;
+  clarity: number;
+}
+
+/** The pitch of one frame, or null. `ringingHz` wins for as long as the frame bears it out. */
+export type PitchFinder = (frame: Float32Array, ringingHz: number | null) => number | null;
+
+export function createPitchFinder(frameRate: number): PitchFinder {
+  const detector = PitchDetector.forFloat32Array(FRAME_LENGTH);
+
+  function estimate(frame: Float32Array, lean: number): Estimate {
+    detector.clarityThreshold = lean;
+    const [hz, clarity] = detector.findPitch(frame, frameRate);
+    return { hz, clarity };
+  }
+
+  function reconsider(frame: Float32Array, first: Estimate, ringingHz: number): Estimate {
+    if (first.hz < ringingHz) {
+      const higher = estimate(frame, LEAN.higher);
+      return isSameNote(higher.hz, ringingHz) ? higher : first;
+    }
+    // A new note an octave up also repeats at the old period, but no more clearly than at its own.
+    const lower = estimate(frame, LEAN.lower);
+    const hz = lower.hz * Math.round(ringingHz / lower.hz);
+    const isStillThere =
+      isSameNote(hz, ringingHz) && lower.clarity - first.clarity > MIN_CLARITY_GAIN;
+    return isStillThere ? { hz, clarity: lower.clarity } : first;
+  }
+
+  return (frame, ringingHz) => {
+    const first = estimate(frame, LEAN.neutral);
+    const hasMoved = ringingHz !== null && !isSameNote(first.hz, ringingHz);
+    const { hz, clarity } = hasMoved ? reconsider(frame, first, ringingHz) : first;
+    return clarity >= MIN_CLARITY && hz >= MIN_HZ && hz <= MAX_HZ ? hz : null;
+  };
+}
