@@ -6,6 +6,25 @@ export interface Spectrogram {
   cut(): void;
 }
 
+/** Samples are copied in this many frames' lengths at a time, not once a hop. */
+const BACKLOG_FRAMES = 8;
+
+/** Four samples a turn, since this is among the hottest loops and V8 does not unroll it. */
+function applyWindow(
+  samples: Float32Array,
+  start: number,
+  window: Float32Array,
+  output: Float32Array,
+): void {
+  for (let index = 0, { length } = window; index < length; index += 4) {
+    const at = start + index;
+    output[index] = samples[at] * window[index];
+    output[index + 1] = samples[at + 1] * window[index + 1];
+    output[index + 2] = samples[at + 2] * window[index + 2];
+    output[index + 3] = samples[at + 3] * window[index + 3];
+  }
+}
+
 /** Calls `onSpectrum` for each Hann frame, laid out as `RealFft` says. It must not keep the array. */
 export function createSpectrogram(
   frameSize: number,
@@ -17,28 +36,29 @@ export function createSpectrogram(
     { length: frameSize },
     (_, index) => Math.sin((Math.PI * index) / frameSize) ** 2,
   );
-  const frame = new Float32Array(frameSize);
+  const backlog = new Float32Array(BACKLOG_FRAMES * frameSize);
   let filled = 0;
 
-  function transformFrame(): void {
-    const buffer = fft.buffer();
-    for (let index = 0; index < frameSize; index++) buffer[index] = frame[index] * window[index];
-    fft.forward();
-    onSpectrum(buffer);
+  function transformWholeFrames(): void {
+    let start = 0;
+    for (; start + frameSize <= filled; start += hop) {
+      const buffer = fft.buffer();
+      applyWindow(backlog, start, window, buffer);
+      fft.forward();
+      onSpectrum(buffer);
+    }
+    backlog.copyWithin(0, start, filled);
+    filled -= start;
   }
 
   return {
     push(samples) {
       for (let read = 0; read < samples.length;) {
-        const count = Math.min(frameSize - filled, samples.length - read);
-        frame.set(samples.subarray(read, read + count), filled);
+        const count = Math.min(backlog.length - filled, samples.length - read);
+        backlog.set(samples.subarray(read, read + count), filled);
         read += count;
         filled += count;
-        if (filled === frameSize) {
-          transformFrame();
-          frame.copyWithin(0, hop);
-          filled -= hop;
-        }
+        transformWholeFrames();
       }
     },
     cut() {
