@@ -1,5 +1,5 @@
 import type { Key, Mode } from '@key-and-tempo/contract';
-import { Note } from 'tonal';
+import * as Note from '@tonaljs/note';
 
 const TONICS: Record<Mode, string[]> = {
   major: ['C', 'Db', 'D', 'Eb', 'E', 'F', 'F#', 'G', 'Ab', 'A', 'Bb', 'B'],
