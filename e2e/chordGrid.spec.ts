@@ -102,7 +102,11 @@ test('chord grid shows whole above the player on a phone, and beside it on a tab
 }) => {
   await page.setViewportSize({ width: 390, height: 844 - SAFE_AREAS });
   await page.goto('/');
-  await analyzeSong(page, 'Out of tune.wav', { key: LONGEST_KEYS['G♯ minor'], cents: -30 });
+  await analyzeSong(page, 'Out of tune.wav', {
+    key: LONGEST_KEYS['G♯ minor'],
+    cents: -30,
+    bpm: 96,
+  });
   await expect(page.getByText(/cents flat/)).toBeVisible();
   await expect(cards(page).last()).toBeInViewport({ ratio: 1 });
   await expect(button(page, 'Play')).toBeInViewport({ ratio: 1 });

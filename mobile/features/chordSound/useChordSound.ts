@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { prepareForPlayback } from '@/features/core/microphone/audioSession';
 import type { Triad } from '@/features/theory/chords';
@@ -19,9 +19,8 @@ interface ChordSound {
 /** Chords take the recording's own tuning, or the right one would sound sour over it. */
 export function useChordSound(tuningCents: number | null): ChordSound {
   const [hasFailed, setHasFailed] = useState(false);
-  return {
-    hasFailed,
-    async play(triad) {
+  const play = useCallback(
+    async (triad: Triad) => {
       try {
         await prepareForPlayback();
         playSamples(strum(triad, tuningCents ?? 0), SAMPLE_RATE);
@@ -30,5 +29,7 @@ export function useChordSound(tuningCents: number | null): ChordSound {
         setHasFailed(true);
       }
     },
-  };
+    [tuningCents],
+  );
+  return { play, hasFailed };
 }

@@ -10,27 +10,22 @@ import { AnalysisStatus } from '@/features/analyze/AnalysisStatus';
 import { retryAnalysis } from '@/features/analyze/pipeline';
 import { AnalysisPlayer } from '@/features/player/AnalysisPlayer';
 
-import { KeyPickerSheet } from './corrections/KeyPickerSheet';
-import { RenameDialog } from './corrections/RenameDialog';
-import { TempoSheet } from './corrections/TempoSheet';
-import { OpenChord } from './panels/chords/OpenChord';
 import { ResultPanels } from './panels/ResultPanels';
 import { ResultLayout } from './ResultLayout';
+import { ResultOverlay } from './ResultOverlay';
 import { ResultHeading } from './summary/ResultHeading';
 import { Summary } from './summary/Summary';
 import { useResultScreen } from './useResultScreen';
 
 export function ResultScreen({ id }: { id: string }): ReactElement {
-  const { analysis, hasTwoColumns, panelStore, editor, setEditor, remove } = useResultScreen(id);
+  const { analysis, hasTwoColumns, view, edit, remove } = useResultScreen(id);
   if (!analysis) return <MissingResult />;
   const isDone = analysis.status === 'done';
-  const editKey = (): void => setEditor('key');
-  const close = (): void => setEditor(null);
 
   return (
     <>
       <HeaderButtons backFallback="/history">
-        <IconButton raised icon="edit" label="Rename" onPress={() => setEditor('title')} />
+        <IconButton raised icon="edit" label="Rename" onPress={() => edit('title')} />
         <IconButton raised icon="delete" color="danger" label="Delete" onPress={remove} />
       </HeaderButtons>
       <ResultLayout
@@ -40,22 +35,17 @@ export function ResultScreen({ id }: { id: string }): ReactElement {
           isDone ? (
             <Summary
               analysis={analysis}
-              onEditKey={editKey}
-              onEditTempo={() => setEditor('tempo')}
+              onEditKey={() => edit('key')}
+              onEditTempo={() => edit('tempo')}
             />
           ) : (
             <AnalysisStatus id={id} onRetry={() => retryAnalysis(id)} />
           )
         }
-        panels={
-          isDone && <ResultPanels analysis={analysis} store={panelStore} onPickKey={editKey} />
-        }
+        panels={isDone && <ResultPanels analysis={analysis} view={view} />}
         player={isDone && <AnalysisPlayer analysis={analysis} />}
       />
-      <OpenChord analysis={analysis} store={panelStore} />
-      {editor === 'title' && <RenameDialog analysis={analysis} onClose={close} />}
-      {editor === 'key' && <KeyPickerSheet analysis={analysis} onClose={close} />}
-      {editor === 'tempo' && <TempoSheet analysis={analysis} onClose={close} />}
+      <ResultOverlay analysis={analysis} view={view} />
     </>
   );
 }

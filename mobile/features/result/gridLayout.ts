@@ -2,7 +2,7 @@ export const TILE_GAP = 8;
 const TILE_PADDING = 8;
 
 // The widest line of text that each size of tile holds, at normal text size.
-const TEXT_WIDTH = { compact: 62, regular: 84, roomy: 104 };
+const TEXT_WIDTH = { compact: 62, regular: 85.5, roomy: 104 };
 
 export type CardSize = keyof typeof TEXT_WIDTH;
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { chordGridLayout, keyGridLayout, TILE_GAP } from '@/features/result/gridLayout';
 import { nearestAngle } from '@/features/result/panels/circle/geometry';

@@ -25,7 +25,7 @@ test.each(TRIADS)('every %s chord sounds its three notes, unclipped', (quality, 
     const samples = strum({ root, quality }, 0);
     const loudest = Array.from({ length: 12 }, (_, note) => ({
       note,
-      level: max(...[36, 48, 60].map((octave) => strength(samples, hzOf(octave + note)))),
+      level: max(...[36, 48, 60, 72].map((octave) => strength(samples, hzOf(octave + note)))),
     })).sort((one, other) => other.level - one.level);
     expect(new Set(loudest.slice(0, 3).map(({ note }) => note))).toEqual(
       new Set(steps.map((step) => (root + step) % 12)),

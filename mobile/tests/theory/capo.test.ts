@@ -1,4 +1,4 @@
-import { capoPositions, transposeKey } from '@/features/theory/capo';
+import { capoPositions, clampTranspose, transposeKey } from '@/features/theory/capo';
 import { keyName } from '@/features/theory/keys';
 
 import { EXPECTED_KEYS } from './expectedKeys';
@@ -62,4 +62,8 @@ test.each(EXPECTED_KEYS)('$name follows the chart at all 23 shifts', ({ key }) =
       expect(chords.join(', ')).toBe(SHAPES[shapes[0].symbol]);
     }
   }
+});
+
+test('a shift stays within 11 semitones', () => {
+  expect([-12, -11, 0, 11, 12].map(clampTranspose)).toEqual([-11, -11, 0, 11, 11]);
 });

@@ -1,5 +1,5 @@
 import type { Key, Mode } from '@key-and-tempo/contract';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
@@ -15,6 +15,7 @@ interface KeyChoicesProps {
   mode: Mode;
   chosen: Key | null;
   markOf: (key: Key) => string | null;
+  /** Must keep its identity between renders. */
   onChoose: (key: Key) => void;
 }
 
@@ -30,32 +31,46 @@ export function KeyChoices({ mode, chosen, markOf, onChoose }: KeyChoicesProps):
         {title}
       </Text>
       <TileGrid layout={layout}>
-        {keys.map((key) => {
-          const mark = markOf(key);
-          const isChosen = isSameKey(key, chosen);
-          const resting = mark ? 'border-accent bg-accent-tint' : 'border-card bg-card';
-          return (
-            <Touchable
-              key={key.tonic}
-              role="radio"
-              aria-checked={isChosen}
-              aria-label={[spoken(keyName(key)), mark].filter(Boolean).join(', ')}
-              className={`grow items-center justify-center rounded-control border p-0.5 ${isChosen ? 'border-accent-fill bg-accent-fill' : resting}`}
-              onPress={() => onChoose(key)}
-            >
-              <Text variant="label" tone={isChosen ? 'on-fill' : 'ink'}>
-                {noteName(key.tonic, key)}
-                {mode === 'minor' && 'm'}
-              </Text>
-              {mark && (
-                <Text variant="caption" tone={isChosen ? 'on-fill' : 'accent'}>
-                  {mark}
-                </Text>
-              )}
-            </Touchable>
-          );
-        })}
+        {keys.map((key) => (
+          <KeyTile
+            key={key.tonic}
+            {...key}
+            mark={markOf(key)}
+            isChosen={isSameKey(key, chosen)}
+            onChoose={onChoose}
+          />
+        ))}
       </TileGrid>
     </View>
   );
 }
+
+interface KeyTileProps extends Key {
+  mark: string | null;
+  isChosen: boolean;
+  onChoose: (key: Key) => void;
+}
+
+// Memoised, so that a tap redraws two tiles and its chord is not kept waiting for all 24.
+const KeyTile = memo(function KeyTile({ mark, isChosen, onChoose, ...key }: KeyTileProps) {
+  const resting = mark ? 'border-accent bg-accent-tint' : 'border-card bg-card';
+  const look = isChosen ? 'border-accent-fill bg-accent-fill' : resting;
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isChosen}
+      aria-label={[spoken(keyName(key)), mark].filter(Boolean).join(', ')}
+      className={`grow items-center justify-center rounded-control border p-0.5 ${look}`}
+      onPress={() => onChoose(key)}
+    >
+      <Text variant="label" tone={isChosen ? 'on-fill' : 'ink'}>
+        {noteName(key.tonic, key) + (key.mode === 'minor' ? 'm' : '')}
+      </Text>
+      {mark && (
+        <Text variant="caption" tone={isChosen ? 'on-fill' : 'accent'}>
+          {mark}
+        </Text>
+      )}
+    </Touchable>
+  );
+});

@@ -1,5 +1,5 @@
 import type { Key } from '@key-and-tempo/contract';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
@@ -15,7 +15,7 @@ import { KeyChoices } from './KeyChoices';
 /** A tap only sounds a key. Nothing is stored until the button, so listening around is safe. */
 export function KeyPickerSheet({ analysis, onClose }: EditorProps): ReactElement {
   const [chosen, setChosen] = useState(currentKey(analysis));
-  const sound = useChordSound(analysis.tuningCents);
+  const { play, hasFailed } = useChordSound(analysis.tuningCents);
   const detected = detectedKey(analysis);
   const action = chosen ? `Use ${keyName(chosen)}` : 'Use this key';
 
@@ -24,10 +24,13 @@ export function KeyPickerSheet({ analysis, onClose }: EditorProps): ReactElement
     return isSameKey(key, analysis.runnerUpKey) ? 'Runner-up' : null;
   }
 
-  function listen(key: Key): void {
-    setChosen(key);
-    void sound.play({ root: key.tonic, quality: key.mode });
-  }
+  const listen = useCallback(
+    (key: Key) => {
+      setChosen(key);
+      void play({ root: key.tonic, quality: key.mode });
+    },
+    [play],
+  );
 
   function settle(): void {
     const keyOverride = isSameKey(chosen, detected) ? null : chosen;
@@ -39,7 +42,7 @@ export function KeyPickerSheet({ analysis, onClose }: EditorProps): ReactElement
     <Sheet title="Key" subtitle="Tap one to hear it." onClose={onClose}>
       <KeyChoices mode="major" chosen={chosen} markOf={markOf} onChoose={listen} />
       <KeyChoices mode="minor" chosen={chosen} markOf={markOf} onChoose={listen} />
-      {sound.hasFailed && <Notice {...SOUND_FAILED} />}
+      {hasFailed && <Notice {...SOUND_FAILED} />}
       <Button
         label={action}
         aria-label={spoken(action)}

@@ -10,15 +10,14 @@ import { Selector } from '@/components/Selector';
 import { currentKey } from '@/features/history/describeAnalysis';
 
 import { useMeasuredWidth } from '../useMeasuredWidth';
+import type { PanelName, ViewStore } from '../viewStore';
 import { CapoPanel } from './capo/CapoPanel';
 import { ChordGrid } from './chords/ChordGrid';
 import { CirclePanel } from './circle/CirclePanel';
-import type { PanelName, PanelStore } from './panelStore';
 
 interface ResultPanelsProps {
   analysis: Analysis;
-  store: PanelStore;
-  onPickKey: () => void;
+  view: ViewStore;
 }
 
 const PANELS: { value: PanelName; label: string }[] = [
@@ -27,26 +26,26 @@ const PANELS: { value: PanelName; label: string }[] = [
   { value: 'capo', label: 'Capo' },
 ];
 
-export function ResultPanels({ analysis, store, onPickKey }: ResultPanelsProps): ReactElement {
-  const panel = useStore(store, (state) => state.panel);
+export function ResultPanels({ analysis, view }: ResultPanelsProps): ReactElement {
+  const panel = useStore(view, (state) => state.panel);
   const [width, onLayout] = useMeasuredWidth();
   const key = currentKey(analysis);
   return (
     <View testID="panels" className="gap-3" onLayout={onLayout}>
-      {!key && <NoKey onPickKey={onPickKey} />}
+      {!key && <NoKey onPickKey={() => view.setState({ overlay: 'key' })} />}
       {key && (
         <Selector
           label="Panel"
           options={PANELS}
           value={panel}
-          onChange={(chosen) => store.setState({ panel: chosen })}
+          onChange={(chosen) => view.setState({ panel: chosen })}
         />
       )}
       {key && panel === 'chords' && (
         <ChordGrid
           musicKey={key}
           width={width}
-          onOpen={(openDegree) => store.setState({ openDegree })}
+          onOpen={(degree) => view.setState({ overlay: degree })}
         />
       )}
       {key && panel === 'circle' && (

@@ -35,7 +35,7 @@ export function Summary({ analysis, onEditKey, onEditTempo }: SummaryProps): Rea
   return (
     <Card flush>
       <View className="gap-3 p-4">
-        <View className="flex-row flex-wrap gap-x-4 gap-y-3">
+        <View className="flex-row flex-wrap gap-3">
           <Finding
             label="Key"
             value={describeKey(key)}

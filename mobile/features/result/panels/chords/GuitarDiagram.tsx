@@ -6,6 +6,7 @@ import type { Chord } from '@/features/theory/chords';
 import { DIAGRAM_FRETS, guitarShape, spokenShape } from '@/features/theory/guitar';
 import { useTheme } from '@/theme/ThemeScope';
 
+import { Deferred } from '../Deferred';
 import { DiagramLabel } from './DiagramLabel';
 import { ROLE_LOOK } from './roleLook';
 
@@ -47,31 +48,39 @@ export function GuitarDiagram({ chord }: { chord: Chord }): ReactElement {
       aria-label={spokenShape(shape)}
       style={{ aspectRatio: WIDTH / HEIGHT }}
     >
-      <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`} fill="none">
-        <Path d={NECK} stroke={colors.faint} />
-        <Path d={frets.map(stringMark).join('')} stroke={colors.secondary} strokeWidth={1.5} />
-        {firstFret === 1 ? (
-          <Path d={across(0)} stroke={colors.ink} strokeWidth={4} strokeLinecap="round" />
-        ) : (
-          <DiagramLabel x={5} y={fretY(firstFret)} size={13} color={colors.ink} text={firstFret} />
-        )}
-        <Path
-          d={fingers.join('')}
-          stroke={colors[ROLE_LOOK[chord.role].hue]}
-          strokeWidth={FINGER_WIDTH}
-          strokeLinecap="round"
-        />
-        {presses.map(({ finger, fret, firstString }) => (
-          <DiagramLabel
-            key={finger}
-            x={stringX(firstString)}
-            y={fretY(fret)}
-            size={11}
-            color={colors.card}
-            text={finger}
+      <Deferred>
+        <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`} fill="none">
+          <Path d={NECK} stroke={colors.faint} />
+          <Path d={frets.map(stringMark).join('')} stroke={colors.secondary} strokeWidth={1.5} />
+          {firstFret === 1 ? (
+            <Path d={across(0)} stroke={colors.ink} strokeWidth={4} strokeLinecap="round" />
+          ) : (
+            <DiagramLabel
+              x={5}
+              y={fretY(firstFret)}
+              size={13}
+              color={colors.ink}
+              text={firstFret}
+            />
+          )}
+          <Path
+            d={fingers.join('')}
+            stroke={colors[ROLE_LOOK[chord.role].hue]}
+            strokeWidth={FINGER_WIDTH}
+            strokeLinecap="round"
           />
-        ))}
-      </Svg>
+          {presses.map(({ finger, fret, firstString }) => (
+            <DiagramLabel
+              key={finger}
+              x={stringX(firstString)}
+              y={fretY(fret)}
+              size={11}
+              color={colors.card}
+              text={finger}
+            />
+          ))}
+        </Svg>
+      </Deferred>
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { spoken } from '@/features/theory/keys';
 import { PALETTES } from '@/theme/palettes';
 import { useTheme } from '@/theme/ThemeScope';
 
+import { Deferred } from '../Deferred';
 import { DiagramLabel } from './DiagramLabel';
 import { keyboardLayout, type PianoKey, WHITE_KEYS } from './keyboardLayout';
 import { ROLE_LOOK } from './roleLook';
@@ -44,22 +45,24 @@ export function Keyboard({ chord }: { chord: Chord }): ReactElement {
       aria-label={`Keyboard: ${spoken(chord.notes.join(', '))}`}
       style={{ aspectRatio: WIDTH / HEIGHT }}
     >
-      <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
-        {paint(keys, false, light.card)}
-        {paint(held, false, hue)}
-        {paint(keys, true, light.ink)}
-        {paint(held, true, hue)}
-        {held.map((key) => (
-          <DiagramLabel
-            key={key.chordNote}
-            x={middleOf(key)}
-            y={sizeOf(key).height - 11}
-            size={key.isBlack ? 10 : 13}
-            color={colors.card}
-            text={chord.notes[key.chordNote]}
-          />
-        ))}
-      </Svg>
+      <Deferred>
+        <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+          {paint(keys, false, light.card)}
+          {paint(held, false, hue)}
+          {paint(keys, true, light.ink)}
+          {paint(held, true, hue)}
+          {held.map((key) => (
+            <DiagramLabel
+              key={key.chordNote}
+              x={middleOf(key)}
+              y={sizeOf(key).height - 11}
+              size={key.isBlack ? 10 : 13}
+              color={colors.card}
+              text={chord.notes[key.chordNote]}
+            />
+          ))}
+        </Svg>
+      </Deferred>
     </View>
   );
 }

@@ -9,9 +9,10 @@ import { circlePosition, isSameKey, noteName, relativeKey, spoken } from '@/feat
 import { useTheme } from '@/theme/ThemeScope';
 import type { Tone } from '@/theme/tones';
 
-import { CircleKeyButton } from './CircleKeyButton';
+import { Deferred } from '../Deferred';
 import { Dial } from './Dial';
 import { segmentPath, VIEW_BOX } from './geometry';
+import { SegmentButton, SegmentName } from './Segment';
 
 interface CircleOfFifthsProps {
   musicKey: Key;
@@ -38,12 +39,16 @@ export function CircleOfFifths(props: CircleOfFifthsProps): ReactElement {
     <Path d={d} fill={color} stroke={color} {...ROUNDED} />
   );
 
-  function lookOf(circleKey: CircleKey): { label: string; tone: Tone } {
-    const { key } = circleKey;
+  function toneOf(key: Key): Tone {
+    if (isSameKey(key, musicKey)) return 'on-fill';
+    if (isSameKey(key, relative)) return 'accent';
+    return key.mode === 'major' ? 'ink' : 'secondary';
+  }
+
+  function labelOf(circleKey: CircleKey): string {
     const name = spoken(circleKeyName(circleKey));
-    if (isSameKey(key, musicKey)) return { label: `${name}, ${markName}`, tone: 'on-fill' };
-    if (isSameKey(key, relative)) return { label: `${name}, Relative key`, tone: 'accent' };
-    return { label: name, tone: key.mode === 'major' ? 'ink' : 'secondary' };
+    if (isSameKey(circleKey.key, musicKey)) return `${name}, ${markName}`;
+    return isSameKey(circleKey.key, relative) ? `${name}, Relative key` : name;
   }
 
   return (
@@ -58,17 +63,19 @@ export function CircleOfFifths(props: CircleOfFifthsProps): ReactElement {
         {solid(RING_PATHS.major, colors.line)}
         {solid(RING_PATHS.minor, colors.inset)}
       </Svg>
-      <Dial position={circlePosition(musicKey)} size={size}>
-        {solid(segmentPath(musicKey.mode, 0, ROUNDED_INSET), colors['accent-fill'])}
-        {solid(segmentPath(relative.mode, 0, ROUNDED_INSET), colors.accent)}
-        <Path
-          d={segmentPath(relative.mode, 0, ROUNDED_INSET)}
-          fill={colors['accent-tint']}
-          stroke={colors['accent-tint']}
-          {...ROUNDED}
-          strokeWidth={3}
-        />
-      </Dial>
+      <Deferred>
+        <Dial position={circlePosition(musicKey)} size={size}>
+          {solid(segmentPath(musicKey.mode, 0, ROUNDED_INSET), colors['accent-fill'])}
+          {solid(segmentPath(relative.mode, 0, ROUNDED_INSET), colors.accent)}
+          <Path
+            d={segmentPath(relative.mode, 0, ROUNDED_INSET)}
+            fill={colors['accent-tint']}
+            stroke={colors['accent-tint']}
+            {...ROUNDED}
+            strokeWidth={3}
+          />
+        </Dial>
+      </Deferred>
       {tapped && (
         <Dial position={tapped.position} size={size}>
           <Path
@@ -85,15 +92,27 @@ export function CircleOfFifths(props: CircleOfFifthsProps): ReactElement {
         mode={(tapped?.key ?? musicKey).mode}
         size={size}
       />
-      {CIRCLE_KEYS.map((circleKey, index) => (
-        <CircleKeyButton
-          key={index}
-          circleKey={circleKey}
-          radius={size / 2}
-          onPress={() => onTap(circleKey)}
-          {...lookOf(circleKey)}
-        />
-      ))}
+      <View aria-hidden className="absolute inset-0">
+        {CIRCLE_KEYS.map((circleKey, index) => (
+          <SegmentName
+            key={index}
+            circleKey={circleKey}
+            radius={size / 2}
+            tone={toneOf(circleKey.key)}
+          />
+        ))}
+      </View>
+      <Deferred>
+        {CIRCLE_KEYS.map((circleKey, index) => (
+          <SegmentButton
+            key={index}
+            circleKey={circleKey}
+            radius={size / 2}
+            label={labelOf(circleKey)}
+            onPress={() => onTap(circleKey)}
+          />
+        ))}
+      </Deferred>
     </View>
   );
 }
@@ -105,7 +124,7 @@ function Hub({ tonic, mode, size }: { tonic: string; mode: Mode; size: number })
     lineHeight: 1.2 * share * size,
   });
   return (
-    <View aria-hidden testID="circle-hub" className="absolute inset-0 items-center justify-center">
+    <View aria-hidden className="absolute inset-0 items-center justify-center">
       <Text variant="title" allowFontScaling={false} style={type(0.1)}>
         {tonic}
       </Text>

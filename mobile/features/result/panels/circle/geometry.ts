@@ -3,7 +3,7 @@ import type { Mode } from '@key-and-tempo/contract';
 export const SEGMENT_DEGREES = 30;
 
 /** Radii, as shares of the circle's own. */
-export const RINGS: Record<Mode, { inner: number; outer: number }> = {
+const RINGS: Record<Mode, { inner: number; outer: number }> = {
   major: { inner: 0.7, outer: 0.99 },
   minor: { inner: 0.39, outer: 0.7 },
 };
@@ -29,6 +29,23 @@ export function segmentPath(mode: Mode, position: number, inset: number): string
     `M${corner(outer, -1)}A${outer} ${outer} 0 0 1 ${corner(outer, 1)}` +
     `L${corner(inner, 1)}A${inner} ${inner} 0 0 0 ${corner(inner, -1)}z`
   );
+}
+
+/** A segment's middle, measured from the circle's top left corner, and its size there. */
+export function segmentBox(
+  mode: Mode,
+  position: number,
+  radius: number,
+): Record<'x' | 'y' | 'width' | 'height', number> {
+  const { inner, outer } = RINGS[mode];
+  const distance = (radius * (inner + outer)) / 2;
+  const step = Math.PI / 6;
+  return {
+    x: radius + distance * Math.sin(position * step),
+    y: radius - distance * Math.cos(position * step),
+    width: distance * step,
+    height: radius * (outer - inner),
+  };
 }
 
 /** The angle of a position that is the shortest turn from `degrees`. */
