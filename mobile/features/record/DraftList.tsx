@@ -29,7 +29,7 @@ export function DraftList({
   const [chosenId, setChosenId] = useState<string>();
   const open = drafts.find(({ id }) => id === chosenId) ?? drafts[0];
   return (
-    <Group footnote="Takes stay on this device until you analyze or discard them.">
+    <Group footnote="Takes stay here until analyzed or discarded.">
       {drafts.map((draft) =>
         draft === open ? (
           <OpenDraft key={draft.id} draft={draft} {...actions} />

@@ -41,7 +41,7 @@ export function LevelMeter({ isLive }: { isLive: boolean }): ReactElement {
   const { text, tone } = HINTS[judgeLevel(meter)];
   const stroke = { strokeWidth: THICKNESS, strokeLinecap: 'round' } as const;
   return (
-    <View className="w-full gap-2">
+    <View className="gap-2">
       <View
         accessible
         role="meter"

@@ -8,7 +8,9 @@ import { usePagePadding } from '@/components/layout/pageMetrics';
 import { Touchable } from '@/components/Touchable';
 import { useTheme } from '@/theme/ThemeScope';
 
-/** The height that the page leaves free at its end. */
+import { useIsLandscapePhone } from './useIsLandscapePhone';
+
+/** What the page leaves free for the disc: at its end, or in landscape at its side. */
 export const DISC_CLEARANCE = 88;
 
 interface RecordDiscProps {
@@ -20,15 +22,19 @@ interface RecordDiscProps {
 /** Floats above the tab bar, so Stop is where Record was, however the page scrolls. */
 export function RecordDisc({ isTaking, disabled, onPress }: RecordDiscProps): ReactElement | null {
   const { shadows } = useTheme();
-  const { paddingBottom } = usePagePadding();
+  const { paddingBottom, paddingRight } = usePagePadding();
+  const isBeside = useIsLandscapePhone();
   if (!useIsFocused()) return null;
   return (
     <>
-      <EdgeFade edge="bottom" height={paddingBottom + DISC_CLEARANCE} />
+      {!isBeside && <EdgeFade edge="bottom" height={paddingBottom + DISC_CLEARANCE} />}
       <Touchable
         aria-label={isTaking ? 'Stop recording' : 'Start recording'}
         className={`absolute h-22 w-22 items-center justify-center self-center rounded-full ${isTaking ? 'bg-danger-fill' : 'bg-accent-fill'}`}
-        style={{ bottom: paddingBottom, boxShadow: shadows.bar }}
+        style={[
+          { bottom: paddingBottom, boxShadow: shadows.bar },
+          isBeside && { right: paddingRight },
+        ]}
         disabled={disabled}
         onPress={onPress}
       >

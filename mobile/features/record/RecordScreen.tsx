@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Page } from '@/components/layout/Page';
+import { GUTTER } from '@/components/layout/pageMetrics';
 import { MicrophoneCard } from '@/components/MicrophoneCard';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
@@ -12,6 +13,7 @@ import { openMicrophoneSettings } from '@/features/core/microphone/permission';
 import { DraftList } from './DraftList';
 import { DISC_CLEARANCE, RecordDisc } from './RecordDisc';
 import { RecordingStage } from './RecordingStage';
+import { useIsLandscapePhone } from './useIsLandscapePhone';
 import { useRecordScreen } from './useRecordScreen';
 
 export function RecordScreen(): ReactElement {
@@ -28,53 +30,56 @@ export function RecordScreen(): ReactElement {
     analyze,
     discard,
   } = useRecordScreen();
+  const isLandscape = useIsLandscapePhone();
   const isBare = !problem && drafts.length === 0 && !hasAnalysis;
   // A finished analysis opens its Result, which would cut a new take short.
   const hasDisc = !run.isWorking && !problem;
   return (
-    <View className="flex-1">
-      <Page title="Record" subtitle="Play, or hold the phone to a speaker">
-        {!isTaking && (
-          <>
-            {messages.map((message) => (
-              <Notice key={message.title} {...message} />
-            ))}
-            {isOffline && (
-              <Notice
-                hue="caution"
-                icon="offline"
-                title={NEEDS_CONNECTION}
-                detail="Record now and analyze later. Takes stay on this device."
-              />
-            )}
-            {problem && (
-              <MicrophoneCard
-                problem={problem}
-                onOpenSettings={openMicrophoneSettings}
-                onRetry={toggleRecording}
-              />
-            )}
-            {run.id && <AnalysisStatus id={run.id} onRetry={run.retry} />}
-            {hasAnalysis && !run.isWorking && (
-              <Text variant="detail" tone="faint" className="px-4">
-                This take is safe in History, where you can also retry it.
-              </Text>
-            )}
-            {drafts.length > 0 && (
-              <DraftList
-                // A new take is the one that is open.
-                key={drafts[0].id}
-                drafts={drafts}
-                canAnalyze={!isOffline && !run.isWorking}
-                onAnalyze={analyze}
-                onDiscard={discard}
-              />
-            )}
-          </>
-        )}
-        {(isTaking || isBare) && <RecordingStage phase={phase} />}
-        {hasDisc && <View style={{ height: DISC_CLEARANCE }} />}
-      </Page>
+    <View className="flex-1 bg-page">
+      <View className="flex-1" style={isLandscape && { marginRight: DISC_CLEARANCE + GUTTER }}>
+        <Page title="Record" subtitle="Play, or hold the phone to a speaker">
+          {!isTaking && (
+            <>
+              {messages.map((message) => (
+                <Notice key={message.title} {...message} />
+              ))}
+              {isOffline && (
+                <Notice
+                  hue="caution"
+                  icon="offline"
+                  title={NEEDS_CONNECTION}
+                  detail="Record now and analyze later. Takes stay on this device."
+                />
+              )}
+              {problem && (
+                <MicrophoneCard
+                  problem={problem}
+                  onOpenSettings={openMicrophoneSettings}
+                  onRetry={toggleRecording}
+                />
+              )}
+              {run.id && <AnalysisStatus id={run.id} onRetry={run.retry} />}
+              {hasAnalysis && !run.isWorking && (
+                <Text variant="detail" tone="faint" className="px-4">
+                  This take is safe in History, where you can also retry it.
+                </Text>
+              )}
+              {drafts.length > 0 && !run.isWorking && (
+                <DraftList
+                  // A new take is the one that is open.
+                  key={drafts[0].id}
+                  drafts={drafts}
+                  canAnalyze={!isOffline}
+                  onAnalyze={analyze}
+                  onDiscard={discard}
+                />
+              )}
+            </>
+          )}
+          {(isTaking || isBare) && <RecordingStage phase={phase} />}
+          {hasDisc && !isLandscape && <View style={{ height: DISC_CLEARANCE }} />}
+        </Page>
+      </View>
       {hasDisc && (
         <RecordDisc isTaking={isTaking} disabled={phase === 'saving'} onPress={toggleRecording} />
       )}

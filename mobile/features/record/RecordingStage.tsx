@@ -12,6 +12,7 @@ import { describeLength } from './messages';
 import { useMeter } from './recordingFlow';
 import type { RecordingState } from './recordingMachine';
 import { MAX_TAKE_SEC } from './take';
+import { useIsLandscapePhone } from './useIsLandscapePhone';
 
 const STATUS = {
   idle: 'Ready',
@@ -21,7 +22,7 @@ const STATUS = {
   saving: 'Saving…',
 };
 
-const RANGE = `From ${MIN_DURATION_SEC} seconds to ${MAX_TAKE_SEC / 60} minutes`;
+const RANGE = `${MIN_DURATION_SEC} seconds to ${MAX_TAKE_SEC / 60} minutes`;
 /** On a shorter screen the card is packed tightly, so that all of it shows above the disc. */
 const ROOMY_HEIGHT = 700;
 
@@ -29,11 +30,14 @@ const ROOMY_HEIGHT = 700;
 export function RecordingStage({ phase }: { phase: RecordingState['phase'] }): ReactElement {
   const seconds = useMeter(({ elapsedSec }) => Math.floor(elapsedSec));
   const isRoomy = useWindowDimensions().height >= ROOMY_HEIGHT;
+  const isLandscape = useIsLandscapePhone();
   const isLive = phase !== 'idle' && phase !== 'asking';
   const isRecording = phase === 'recording';
   return (
-    <Card className={`grow items-center justify-center ${isRoomy ? 'gap-10' : 'gap-2'}`}>
-      <View className="max-w-full items-center gap-1">
+    <Card
+      className={`grow items-center justify-center ${isRoomy ? 'gap-10' : 'gap-2'} ${isLandscape ? 'flex-row' : 'flex-col'}`}
+    >
+      <View className={`items-center gap-1 ${isLandscape ? 'flex-1' : 'w-full'}`}>
         <View className="flex-row items-center gap-2">
           <View
             className={`h-2.5 w-2.5 rounded-full ${isRecording ? 'bg-danger-fill' : 'bg-line'}`}
@@ -49,7 +53,9 @@ export function RecordingStage({ phase }: { phase: RecordingState['phase'] }): R
           {isLive ? <Chip {...describeLength(seconds)} /> : <Chip label={RANGE} />}
         </View>
       </View>
-      <LevelMeter isLive={isLive} />
+      <View className={isLandscape ? 'flex-1' : 'w-full'}>
+        <LevelMeter isLive={isLive} />
+      </View>
     </Card>
   );
 }

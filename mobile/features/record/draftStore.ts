@@ -5,6 +5,7 @@ import { createSerialQueue } from '@/features/core/serialQueue';
 import { analysisStore } from '@/features/history/store/analysisStore';
 
 import { salvageAudio } from './recorder/deviceRecorder';
+import type { Measurement } from './recorder/types';
 import type { TakeResult } from './recordingMachine';
 import { type Draft, forgetTake, readTakes, type StoredTake, storeTake } from './storedDraft';
 
@@ -24,6 +25,8 @@ export const SHORTEST_TAKE_SEC = 1;
 const inTurn = createSerialQueue();
 /** Takes that are being recorded, salvaged or analysed. Loading leaves them alone. */
 const inUse = new Set<string>();
+/** Lengths that a full disk refused. The opening note stays, so a later launch salvages the take. */
+const unstoredSec = new Map<string, number>();
 
 export const useDrafts = create<Drafts>(() => ({
   drafts: [],
@@ -70,7 +73,7 @@ async function loadDrafts(): Promise<void> {
     for (const take of await readTakes()) {
       const hasFile = (await audioSize(take.path)) !== null;
       if (inUse.has(take.id)) continue;
-      const durationSec = take.durationSec ?? findDraft(take.id)?.durationSec;
+      const durationSec = take.durationSec ?? unstoredSec.get(take.id);
       if (isOwnedByAnalysis(take) || (durationSec !== undefined && !hasFile)) {
         await forgetTake(take.id).catch(() => undefined);
       } else if (durationSec === undefined) unfinished.push(take);
@@ -80,8 +83,8 @@ async function loadDrafts(): Promise<void> {
     show(drafts);
   });
   for (const take of unfinished) {
-    const result = await closeTake(take, null);
-    if (result !== 'empty') useDrafts.setState({ cutOff: result });
+    const result = await closeTake(take, await measureTake(take));
+    useDrafts.setState({ cutOff: result === 'empty' ? 'lost' : result });
   }
 }
 
@@ -91,9 +94,12 @@ export function openTake(take: StoredTake): Promise<void> {
   return storeTake(take);
 }
 
-/** Makes a draft of an open take. Without a length, it is kept only if it plays. Never rejects. */
-export async function closeTake(take: StoredTake, knownSec: number | null): Promise<TakeResult> {
-  const length = knownSec ?? (await salvageAudio(take.path).catch(() => 'unknown' as const));
+export function measureTake({ path }: StoredTake): Promise<Measurement> {
+  return salvageAudio(path).catch(() => 'unknown');
+}
+
+/** Makes a draft of an open take, unless it holds nothing to play. Never rejects. */
+export function closeTake(take: StoredTake, length: Measurement): Promise<TakeResult> {
   return inTurn(async () => {
     inUse.delete(take.id);
     if (length === 'unknown') return 'unsaved';
@@ -102,8 +108,7 @@ export async function closeTake(take: StoredTake, knownSec: number | null): Prom
       return length === 'unplayable' ? 'lost' : 'empty';
     }
     const draft = { ...take, durationSec: length };
-    // On a full disk the opening note stays, and a later launch salvages the take from it.
-    await storeTake(draft).catch(() => undefined);
+    await storeTake(draft).catch(() => unstoredSec.set(take.id, length));
     show([draft, ...othersThan(take.id)]);
     return 'saved';
   });

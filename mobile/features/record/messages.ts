@@ -71,9 +71,11 @@ export function describeEnding({ reason, result }: Ending): Message | null {
     case 'saved':
       return cause ? { title: cause, detail: 'Your take is saved.', ...NEWS } : null;
     case 'empty':
-      return cause
-        ? { title: cause, detail: 'Nothing had been recorded yet.', hue: 'caution' }
-        : TOO_SHORT;
+      return {
+        title: cause ?? 'Too short to keep',
+        detail: `That take lasted under a second. Record at least ${MIN_DURATION_SEC} seconds.`,
+        hue: 'caution',
+      };
     case 'lost':
       return {
         title: cause ?? 'Couldn’t save the take',

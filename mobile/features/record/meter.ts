@@ -23,9 +23,9 @@ export function addReading({ peaks }: Meter, elapsedSec: number, peakDb: number)
   return { elapsedSec, peaks: [...peaks.slice(1 - METER_BARS), peakDb] };
 }
 
-/** From 0 to 1. */
+/** From 0 to 1. Squared, so that beats stand out where music usually lies. */
 export function barHeight(peakDb: number): number {
-  return Math.min(1, Math.max(0, 1 - peakDb / FLOOR_DB));
+  return Math.min(1, Math.max(0, 1 - peakDb / FLOOR_DB)) ** 2;
 }
 
 export function judgeLevel({ peaks }: Meter): LevelVerdict {

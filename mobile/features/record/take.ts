@@ -5,10 +5,10 @@ import {
 } from '@/features/core/microphone/audioSession';
 import { newId } from '@/features/core/newId';
 
-import { closeTake, openTake, SHORTEST_TAKE_SEC } from './draftStore';
+import { closeTake, measureTake, openTake, SHORTEST_TAKE_SEC } from './draftStore';
 import { READING_INTERVAL_MS } from './meter';
 import { createRecorder } from './recorder/deviceRecorder';
-import { type Reading, type Recorder, StorageFullError } from './recorder/types';
+import { type Measurement, type Reading, type Recorder, StorageFullError } from './recorder/types';
 import type { StopReason, TakeResult } from './recordingMachine';
 import type { StoredTake } from './storedDraft';
 
@@ -39,7 +39,7 @@ export function beginTake({ onReading, onEnded }: TakeListener): Take {
     const reading = running.read();
     if (reading.state === 'running') onReading(reading);
     else if (reading.state === 'failed') onEnded('failed');
-    else onEnded(reachedLimit(reading.elapsedSec) ? 'limit' : 'interrupted');
+    else onEnded(reading.elapsedSec >= MAX_TAKE_SEC - LIMIT_MARGIN_SEC ? 'limit' : 'interrupted');
   }
 
   const user: MicrophoneUser = {
@@ -54,12 +54,13 @@ export function beginTake({ onReading, onEnded }: TakeListener): Take {
     async close() {
       if (!recorder) return;
       clearInterval(polling);
-      const lengthSec = polling === undefined ? 0 : recordedSec(recorder.read());
+      const clockSec = polling === undefined ? null : recorder.read().elapsedSec;
       const isWhole = await recorder.stop();
-      // Android cannot finish a file that holds next to nothing, which is no loss.
-      const isTrusted = isWhole || lengthSec < SHORTEST_TAKE_SEC;
+      if (!stored) return;
+      const take = stored;
+      const length = clockSec === null ? Promise.resolve(0) : lengthOf(take, clockSec, isWhole);
       // Not awaited, so that whoever wants the microphone next does not wait for the disk.
-      if (stored) result = closeTake(stored, isTrusted ? lengthSec : null);
+      result = length.then((seconds) => closeTake(take, seconds));
     },
     onDisplaced: () => onEnded('interrupted'),
   };
@@ -70,10 +71,15 @@ export function beginTake({ onReading, onEnded }: TakeListener): Take {
   };
 }
 
-function reachedLimit(elapsedSec: number): boolean {
-  return elapsedSec >= MAX_TAKE_SEC - LIMIT_MARGIN_SEC;
-}
-
-function recordedSec({ state, elapsedSec }: Reading): number {
-  return state === 'halted' && reachedLimit(elapsedSec) ? MAX_TAKE_SEC : elapsedSec;
+/** The file's own length comes first, since the clock starts early and stops with the readings. */
+async function lengthOf(
+  take: StoredTake,
+  clockSec: number,
+  isWhole: boolean,
+): Promise<Measurement> {
+  const measured = await measureTake(take);
+  // A whole file is kept whatever the player makes of it.
+  if (isWhole) return typeof measured === 'number' && measured > clockSec - 1 ? measured : clockSec;
+  // Android cannot finish a file that holds next to nothing, which is no loss.
+  return typeof measured !== 'number' && clockSec < SHORTEST_TAKE_SEC ? 0 : measured;
 }

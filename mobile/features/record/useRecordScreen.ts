@@ -100,7 +100,8 @@ export function useRecordScreen(): RecordScreenState {
 
   const messages = [
     refusal === 'storage' ? NO_SPACE : null,
-    ending ? describeEnding(ending) : null,
+    // A later attempt to save that take has the last word.
+    ending && !(ending.result === 'unsaved' && cutOff) ? describeEnding(ending) : null,
     cutOff && CUT_OFF[cutOff],
     failure,
   ];
@@ -108,7 +109,7 @@ export function useRecordScreen(): RecordScreenState {
     phase: state.phase,
     isTaking,
     problem: refusal === 'storage' ? null : refusal,
-    messages: [...new Set(messages)].filter((message) => message !== null),
+    messages: messages.filter((message) => message !== null),
     drafts,
     run,
     hasAnalysis: analysis !== undefined && analysis.status !== 'done',

@@ -1,5 +1,6 @@
 // Stands in for expo-audio.
 
 export * from './fakeAudioPlayer';
+export * from './fakeAudioRecorder';
 export * from './fakeAudioStream';
 export * from './fakeMicrophone';

@@ -6,6 +6,7 @@ const fresh = () => ({
   answer: 'granted' as 'granted' | 'denied' | Promise<'granted' | 'denied'>,
   hardware: 'free' as 'free' | 'busy' | 'missing',
   allowsRecording: false,
+  route: 'MicrophoneBuiltIn',
   levelDb: -20,
 });
 

@@ -17,7 +17,7 @@ export async function measureAudio(path: string): Promise<Measurement> {
       timer = setTimeout(() => resolve('unknown'), PATIENCE_MS);
       player.addListener('playbackStatusUpdate', ({ error, isLoaded, duration }) => {
         if (error) resolve('unplayable');
-        else if (isLoaded && duration > 0) resolve(duration);
+        else if (isLoaded) resolve(duration || 'unknown');
       });
     });
   } finally {
