@@ -30,6 +30,9 @@ export interface UploadFolder {
 // Nodes may share the folder, so a file's name says which machine and process is using it.
 const MACHINE = createHash('sha256').update(hostname()).digest('hex').slice(0, 12);
 
+/** Also the most that one upload parses at a stretch, while other requests wait. */
+const WRITE_BUFFER_BYTES = 192 * 1024;
+
 function isRunning(pid: number): boolean {
   try {
     return process.kill(pid, 0);
@@ -71,7 +74,10 @@ export async function openUploadFolder(folder: string, limits: Limits): Promise<
     try {
       return await use({
         async write(content) {
-          const target = createWriteStream(path, { mode: 0o600, highWaterMark: 1024 ** 2 });
+          const target = createWriteStream(path, {
+            mode: 0o600,
+            highWaterMark: WRITE_BUFFER_BYTES,
+          });
           // A failed pipeline can settle before the file is even created.
           const closed = new Promise<void>((resolve) => target.on('close', resolve));
           await pipeline(content, target).finally(() => closed);

@@ -56,7 +56,10 @@ export async function startAnalysisPool(limits: Limits, linkPrefix: string): Pro
       const deadline = setTimeout(tooSlow, limits.answerMs);
       signal.addEventListener('abort', () => cancel(signal.reason));
       pool
-        .run({ path, linkPrefix, cancelPort }, { transferList: [cancelPort] })
+        .run(
+          { path, linkPrefix, isAlone: unanswered === 1, cancelPort },
+          { transferList: [cancelPort] },
+        )
         .then(resolve, reject)
         .finally(() => clearTimeout(deadline));
     });

@@ -9,6 +9,8 @@ export interface Task {
   path: string;
   /** The start of any path at which the worker may put a temporary link. */
   linkPrefix: string;
+  /** A lone task goes to the first worker, so only that one spends memory on a standby ffmpeg. */
+  isAlone: boolean;
   /** Any message cancels the task. Piscina's own way would end the thread and orphan ffmpeg. */
   cancelPort: MessagePort;
 }
@@ -31,7 +33,8 @@ warmUp();
 
 let standby: StandbyDecoder | undefined;
 
-export async function runTask({ path, linkPrefix, cancelPort }: Task): Promise<Outcome> {
+export async function runTask(task: Task): Promise<Outcome> {
+  const { path, linkPrefix, isAlone, cancelPort } = task;
   const decoder = (standby ??= createStandbyDecoder(linkPrefix));
   const cancel = new AbortController();
   if (receiveMessageOnPort(cancelPort)) cancel.abort();
@@ -39,7 +42,7 @@ export async function runTask({ path, linkPrefix, cancelPort }: Task): Promise<O
   return analyseFile(path, decoder, cancel.signal).finally(() => {
     cancelPort.close();
     // After the answer has gone.
-    setImmediate(() => decoder.prepare(path));
+    if (isAlone) setImmediate(() => decoder.prepare(path));
   });
 }
 
