@@ -17,12 +17,13 @@ const FIGURE = { variant: 'row', tone: 'secondary', tabular: true, numberOfLines
 
 /** Every line keeps its place without a reading, and each part renders only when its text changes. */
 export function Meter(): ReactElement {
+  const limit = useIsLargeText() ? '' : 'max-h-[460px]';
   return (
-    <Card className="grow items-center justify-evenly gap-1.5">
+    <Card className={`grow items-center justify-evenly gap-1.5 ${limit}`}>
       <View className="w-full items-center">
         <View
           aria-hidden
-          className="-mb-7 w-full max-w-[560px] overflow-hidden"
+          className="-mb-7 w-full max-w-[480px] overflow-hidden"
           style={{ aspectRatio: BOX.width / BOX.height }}
         >
           <Scale />

@@ -17,7 +17,7 @@ import { BOX, degreesAt, PIVOT, RADIUS } from './geometry';
 /** A little longer than the gap between readings, so that the needle never stops in between. */
 const GLIDE = { duration: 140, easing: Easing.out(Easing.quad) };
 const WIDTH = 12;
-const TIP = PIVOT.y - RADIUS.outer - 3;
+const TIP = PIVOT.y - RADIUS.outer - 1;
 const TAIL = TIP + 46;
 
 // A strip centred on the pivot, since a view turns about its middle.

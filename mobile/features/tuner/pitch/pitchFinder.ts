@@ -1,6 +1,6 @@
 import { PitchDetector } from 'pitchy';
 
-import { FRAME_LENGTH } from './frameCutter';
+import { FRAME_LENGTH, FRAME_RATE } from './frameCutter';
 import { isSameNote } from './notes';
 
 const MIN_HZ = 30;
@@ -20,12 +20,12 @@ interface Estimate {
 /** The pitch of one frame, or null. `ringingHz` wins for as long as the frame bears it out. */
 export type PitchFinder = (frame: Float32Array, ringingHz: number | null) => number | null;
 
-export function createPitchFinder(frameRate: number): PitchFinder {
+export function createPitchFinder(): PitchFinder {
   const detector = PitchDetector.forFloat32Array(FRAME_LENGTH);
 
   function estimate(frame: Float32Array, lean: number): Estimate {
     detector.clarityThreshold = lean;
-    const [hz, clarity] = detector.findPitch(frame, frameRate);
+    const [hz, clarity] = detector.findPitch(frame, FRAME_RATE);
     return { hz, clarity };
   }
 

@@ -6,7 +6,7 @@ import { createPitchFinder } from './pitchFinder';
 const MIN_RMS = 0.001;
 /** A frame this much louder than those just before it holds a new pluck. */
 const PLUCK_RISE = 1.4;
-// In frames, which come about 23 ms apart.
+// In frames, which come 23 ms apart.
 const MEDIAN_FRAMES = 3;
 const FRAMES_TO_SETTLE = 5;
 const FRAMES_TO_FADE = 12;
@@ -28,8 +28,8 @@ function agreedPitch(estimates: number[]): number | null {
 }
 
 export function createPitchTracker(sampleRate: number): PitchTracker {
-  const cutter = createFrameCutter(sampleRate);
-  const findPitch = createPitchFinder(cutter.frameRate);
+  const cutFrames = createFrameCutter(sampleRate);
+  const findPitch = createPitchFinder();
   let levels = [0, 0, 0];
   let estimates: number[] = [];
   let shownHz: number | null = null;
@@ -59,7 +59,7 @@ export function createPitchTracker(sampleRate: number): PitchTracker {
 
   return (samples) => {
     const pitches: (number | null)[] = [];
-    cutter.push(samples, (frame) => pitches.push(track(frame)));
+    cutFrames(samples, (frame) => pitches.push(track(frame)));
     return pitches;
   };
 }
