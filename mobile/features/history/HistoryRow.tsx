@@ -49,7 +49,7 @@ export const HistoryRow = memo(function HistoryRow(item: AnalysisItem): ReactEle
                 className="flex-row items-center gap-3 px-4 py-3"
                 accessibilityActions={ACTIONS}
                 onAccessibilityAction={remove}
-                onPress={() => !isSwiped && router.push(`/result/${id}`)}
+                onPress={() => !isSwiped && router.navigate(`/result/${id}`)}
               >
                 <View role="img" aria-label={source.label}>
                   <Icon name={source.icon} color="gold" />

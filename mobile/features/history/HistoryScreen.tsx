@@ -15,6 +15,7 @@ import { useTheme } from '@/theme/ThemeScope';
 import { countAnalyses } from './describeAnalysis';
 import type { AnalysisItem } from './historyItems';
 import { HistoryRow } from './HistoryRow';
+import { ListKeeper } from './ListKeeper';
 import { useHistoryScreen } from './useHistoryScreen';
 
 const renderRow = ({ item }: { item: AnalysisItem }): ReactElement => <HistoryRow {...item} />;
@@ -27,33 +28,35 @@ export function HistoryScreen(): ReactElement {
   const padding = usePagePadding();
   return (
     <PageFrame>
-      <FlashList
-        data={items}
-        renderItem={renderRow}
-        keyExtractor={keyOf}
-        contentContainerStyle={padding}
-        maintainVisibleContentPosition={FOLLOW_NEW_ROWS}
-        ListHeaderComponent={
-          <View className="w-full max-w-[640px] gap-3 self-center">
-            <PageTitle
-              title="History"
-              subtitle={items.length > 0 ? countAnalyses(items.length) : undefined}
-            />
-            {cachedReason && (
-              <Notice
-                hue="caution"
-                icon="device"
-                title="Showing cached results"
-                detail={cachedReason}
+      <ListKeeper>
+        <FlashList
+          data={items}
+          renderItem={renderRow}
+          keyExtractor={keyOf}
+          contentContainerStyle={padding}
+          maintainVisibleContentPosition={FOLLOW_NEW_ROWS}
+          ListHeaderComponent={
+            <View className="w-full max-w-[640px] gap-3 self-center">
+              <PageTitle
+                title="History"
+                subtitle={items.length > 0 ? countAnalyses(items.length) : undefined}
               />
-            )}
-          </View>
-        }
-        ListEmptyComponent={isLoading ? Loading : NoAnalyses}
-        refreshing={isRefreshing}
-        onRefresh={refresh}
-        progressViewOffset={padding.paddingTop}
-      />
+              {cachedReason && (
+                <Notice
+                  hue="caution"
+                  icon="offline"
+                  title="Showing cached results"
+                  detail={cachedReason}
+                />
+              )}
+            </View>
+          }
+          ListEmptyComponent={isLoading ? Loading : NoAnalyses}
+          refreshing={isRefreshing}
+          onRefresh={refresh}
+          progressViewOffset={padding.paddingTop}
+        />
+      </ListKeeper>
     </PageFrame>
   );
 }

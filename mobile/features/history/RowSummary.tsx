@@ -27,11 +27,7 @@ export function RowSummary({ analysis, isWorking }: RowSummaryProps): ReactEleme
   return (
     <>
       {isDone ? (
-        <Text variant="subtitle" tone="secondary">
-          <Value text={describeKey(currentKey(analysis))} isCorrected={!!analysis.keyOverride} />
-          {' · '}
-          <Value text={describeBpm(currentBpm(analysis))} isCorrected={!!analysis.bpmOverride} />
-        </Text>
+        <Findings analysis={analysis} />
       ) : (
         <Text variant="subtitle" tone={isWorking ? 'accent' : 'danger'}>
           {isWorking ? 'Analyzing…' : describeFailure(analysis).headline}
@@ -52,11 +48,19 @@ export function RowSummary({ analysis, isWorking }: RowSummaryProps): ReactEleme
   );
 }
 
-function Value({ text, isCorrected }: { text: string; isCorrected: boolean }): ReactElement {
-  if (!isCorrected) return <>{text}</>;
+function Findings({ analysis }: { analysis: Analysis }): ReactElement {
+  const { keyOverride, bpmOverride } = analysis;
+  const corrected = keyOverride ? (bpmOverride ? 'Key and tempo' : 'Key') : bpmOverride && 'Tempo';
   return (
-    <Text variant="subtitle" tone="gold">
-      {text} (set by you)
-    </Text>
+    <>
+      <Text variant="subtitle" tone="secondary">
+        {describeKey(currentKey(analysis))} · {describeBpm(currentBpm(analysis))}
+      </Text>
+      {!!corrected && (
+        <Text variant="detail" tone="gold">
+          {corrected} set by you
+        </Text>
+      )}
+    </>
   );
 }

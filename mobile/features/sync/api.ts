@@ -6,7 +6,7 @@ import { requestJson } from '@/features/core/api/client';
 
 import type { SyncServer } from './syncContext';
 
-const pageSchema = z.array(serverRecordSchema);
+const pageSchema = z.compile(z.array(serverRecordSchema));
 
 export const syncServer: SyncServer = {
   list: (since, { token, signal }) =>

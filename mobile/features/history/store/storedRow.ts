@@ -13,7 +13,8 @@ const pendingDeletionSchema = z.object({
 });
 
 const rowSchema = z.discriminatedUnion('syncState', [analysisSchema, pendingDeletionSchema]);
-const storedSchema = z.object({ version: z.literal(FORMAT_VERSION), row: rowSchema });
+// Compiled, because every row passes through it at start-up.
+const storedSchema = z.compile(z.object({ version: z.literal(FORMAT_VERSION), row: rowSchema }));
 
 export type Row = z.infer<typeof rowSchema>;
 export type Rows = Readonly<Record<string, Row>>;

@@ -1,0 +1,2 @@
+// A phone keeps a covered screen laid out, so its list needs no care. See the web sibling.
+export { Fragment as ListKeeper } from 'react';

@@ -1,0 +1,108 @@
+import { act, fireEvent } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+
+import { useIsForeground } from '@/features/core/foreground';
+import { historyItems } from '@/features/history/historyItems';
+import { analysisStore } from '@/features/history/store/analysisStore';
+
+import { disk } from '../support/fakeFileSystem';
+import { setConnected } from '../support/fakeNetwork';
+import { passTime, press, renderApp, screen } from '../support/renderApp';
+import { sampleAnalysis } from '../support/sampleAnalysis';
+import { accountServer, storeSession } from '../sync/accountServer';
+
+const BANNER = 'Showing cached results';
+const rows = () => screen.queryAllByTestId('history-row');
+
+let server;
+beforeEach(() => void (server = accountServer()));
+
+test('rows are newest first, with key, tempo, corrections and where they are stored', async () => {
+  const older = sampleAnalysis({ title: '<b>"Old"</b> 🎸', keyTonic: null, keyMode: null });
+  const newer = sampleAnalysis({ sourceType: 'record', keyOverride: { tonic: 10, mode: 'major' } });
+  await renderApp('/history', [older, newer]);
+  await act(() => analysisStore.edit(older.id, { bpmOverride: 60 }));
+
+  expect(rows()[0]).toHaveTextContent(/B♭ major · 120\.0 BPMKey set by you.*On this device/);
+  expect(rows()[1]).toHaveTextContent(/^<b>"Old"<\/b> 🎸No clear key · 60\.0 BPMTempo set by you/);
+  fireEvent.press(rows()[0]);
+  await passTime(0);
+  expect(screen).toHavePathname(`/result/${newer.id}`);
+});
+
+test('rows are grouped by local date', () => {
+  const on = (month, day, hour) =>
+    sampleAnalysis({ createdAt: new Date(2027, month, day, hour).toISOString() });
+  const analyses = [on(1, 1, 9), on(2, 20, 0), on(2, 19, 23), on(2, 13, 0), on(2, 12, 23)];
+  const items = historyItems([...analyses, on(2, 21, 9)], +new Date(2027, 2, 20));
+  expect(items.map(({ heading, isLast }) => [heading, isLast])).toEqual([
+    ['Today', false],
+    [null, true],
+    ['Yesterday', true],
+    ['Previous 7 days', true],
+    ['March 2027', true],
+    ['February 2027', true],
+  ]);
+});
+
+test('a failed row says why, and Retry finishes it', async () => {
+  await storeSession('ann');
+  disk.files.set('file:///document/a.mp3', 10);
+  const failed = { status: 'failed', errorCode: 'timeout', localAudioPath: 'a.mp3' };
+  await renderApp('/history', [sampleAnalysis(failed)]);
+  expect(rows()[0]).toHaveTextContent(/The analysis timed out/);
+  await press('Retry');
+  expect(rows()[0]).toHaveTextContent(/A minor · 120\.0 BPM.*Synced/);
+});
+
+test('the screen reader’s Delete asks first, then reaches the server', async () => {
+  await server.put('ann', sampleAnalysis());
+  await storeSession('ann');
+  await renderApp('/history');
+  const remove = () =>
+    fireEvent(rows()[0], 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+  void remove();
+  await press('Cancel');
+  expect(rows()).toHaveLength(1);
+  void remove();
+  await press('Delete');
+  expect(screen.getByText('No analyses yet')).toBeOnTheScreen();
+  expect(server.live('ann')).toEqual([]);
+});
+
+test('another account’s rows are hidden, on Result too', async () => {
+  const bobs = sampleAnalysis({ ownerId: 'bob', syncState: 'dirty' });
+  await storeSession('ann');
+  await renderApp(`/result/${bobs.id}`, [bobs]);
+  expect(screen.getByText('This analysis is not here')).toBeOnTheScreen();
+  await press('Open History');
+  expect([rows(), server.live('ann')]).toEqual([[], []]);
+});
+
+test('the banner shows offline and after a failed sync, which is tried again', async () => {
+  await storeSession('ann');
+  server.failure = 'down';
+  await renderApp('/history', [sampleAnalysis()]);
+  expect(screen.getByText(BANNER)).toBeOnTheScreen();
+  expect(rows()[0]).toHaveTextContent(/Waiting to sync/);
+
+  server.failure = null;
+  await passTime(5000);
+  expect(screen.queryByText(BANNER)).toBeNull();
+  expect(rows()[0]).toHaveTextContent(/Synced/);
+  act(() => setConnected(false));
+  expect(screen.getByText(BANNER)).toBeOnTheScreen();
+});
+
+test.each([
+  ['pulling down', () => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh')],
+  ['coming to the front', () => [false, true].forEach((is) => useIsForeground.setState(is))],
+  ['reconnecting', () => [false, true].forEach(setConnected)],
+])('%s brings what another device added', async (_name, trigger) => {
+  await storeSession('ann');
+  await renderApp('/history');
+  await server.put('ann', sampleAnalysis());
+  act(() => void trigger());
+  await passTime(0);
+  expect(rows()).toHaveLength(1);
+});
