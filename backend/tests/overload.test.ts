@@ -21,12 +21,17 @@ process.env.PATH = bin;
 const REFUSE_STANDBY = 'case "$*" in *pipe:0*) exit;; esac';
 const AS_WAV = { name: 'song.wav' };
 
-function useFfmpeg(script?: string) {
-  for (const path of [ffmpeg, pidFile]) rmSync(path, { force: true });
-  if (script) writeFileSync(ffmpeg, `#!/bin/sh\n${REFUSE_STANDBY}\n${script}\n`, { mode: 0o755 });
-  else symlinkSync(REAL_FFMPEG, ffmpeg);
+function fakeFfmpeg(name: string, script: string) {
+  writeFileSync(join(bin, name), `#!/bin/sh\n${REFUSE_STANDBY}\n${script}\n`, { mode: 0o755 });
+  return join(bin, name);
 }
-const useHungFfmpeg = () => useFfmpeg(`echo $$ > "${pidFile}"; exec /bin/sleep 600`);
+const HUNG_FFMPEG = fakeFfmpeg('hung', `echo $$ > "${pidFile}"; exec /bin/sleep 600`);
+const KILLED_FFMPEG = fakeFfmpeg('killed', '/bin/dd if=/dev/zero bs=88200 count=9; kill -9 $$');
+
+function useFfmpeg(program: string) {
+  for (const path of [ffmpeg, pidFile]) rmSync(path, { force: true });
+  symlinkSync(program, ffmpeg);
+}
 const hungPid = () => existsSync(pidFile) && Number(readFileSync(pidFile, 'utf8'));
 
 function isGone(pid: number) {
@@ -37,7 +42,7 @@ function isGone(pid: number) {
   }
 }
 
-useFfmpeg();
+useFfmpeg(REAL_FFMPEG);
 const server = await startTestServer({}, { waitingAnalyses: 1, uploadsInFlight: 3 });
 const { guest } = server;
 
@@ -49,13 +54,13 @@ function startCancellable(content: Parameters<typeof guest.upload>[0]) {
 }
 
 afterEach(async () => {
-  useFfmpeg();
+  useFfmpeg(REAL_FFMPEG);
   await eventually('the temporary files are gone', () => server.tempFiles().length === 0);
   assert.equal((await guest.upload(WAV)).status, 200);
 });
 
 test('a client that goes away during the analysis stops its ffmpeg', async () => {
-  useHungFfmpeg();
+  useFfmpeg(HUNG_FFMPEG);
   const upload = startCancellable(WAV);
   await eventually('ffmpeg runs', hungPid);
   const pid = Number(hungPid());
@@ -64,7 +69,7 @@ test('a client that goes away during the analysis stops its ffmpeg', async () =>
 });
 
 test('past the queue an upload gets busy with Retry-After, and /health answers', async () => {
-  useHungFfmpeg();
+  useFfmpeg(HUNG_FFMPEG);
   const running = startCancellable(WAV);
   await eventually('ffmpeg runs', hungPid);
   const others = [startCancellable(WAV), startCancellable(WAV)];
@@ -85,7 +90,7 @@ test('too many uploads in flight get busy, and abandoned ones free their places'
 test('a missing or killed ffmpeg is the server’s fault, not the file’s', async () => {
   rmSync(ffmpeg);
   assertRefused(await guest.upload(WAV, AS_WAV), 'internal');
-  useFfmpeg('/bin/dd if=/dev/zero bs=88200 count=9; kill -9 $$');
+  useFfmpeg(KILLED_FFMPEG);
   assertRefused(await guest.upload(WAV, AS_WAV), 'internal');
 });
 
@@ -100,7 +105,7 @@ test('a full disk is a clear error', async ({ mock }) => {
 
 test('a hung ffmpeg is ended when time runs out', async () => {
   const impatient = await startTestServer({}, { answerMs: 1000 });
-  useHungFfmpeg();
+  useFfmpeg(HUNG_FFMPEG);
   assertRefused(await impatient.guest.upload(WAV), 'busy');
   await eventually('ffmpeg has ended', () => !hungPid() || isGone(Number(hungPid())));
   assert.deepEqual(impatient.tempFiles(), []);
