@@ -7,9 +7,11 @@ import { interpolate } from './series';
 
 export interface Candidate {
   bpm: number;
-  /** Ends with the `tempoFeatures`. */
+  /** The channels' features, then `SUMMARY_FEATURES` more that end with the `tempoFeatures`. */
   features: Float32Array;
 }
+
+export const SUMMARY_FEATURES = 18;
 
 const SLOWEST_BPM = 48;
 const FASTEST_BPM = 250;

@@ -12,6 +12,25 @@ export const NO_BEAT_SCORE = 0;
 /** A tempo for a doubtful beat harms less than none for a real one, so "none" must win clearly. */
 const NO_BEAT_MARGIN = 2;
 
+/** Four sums at once, since each addition must wait for the one before it. */
+function dot(features: Float32Array, weights: Float32Array, row: number): number {
+  const { length } = features;
+  let a = 0;
+  let b = 0;
+  let c = 0;
+  let d = 0;
+  let index = 0;
+  for (; index + 3 < length; index += 4) {
+    const at = row + index;
+    a += features[index] * weights[at];
+    b += features[index + 1] * weights[at + 1];
+    c += features[index + 2] * weights[at + 2];
+    d += features[index + 3] * weights[at + 3];
+  }
+  for (; index < length; index++) a += features[index] * weights[row + index];
+  return a + b + c + d;
+}
+
 /** Leaves the hidden units' outputs in `activations`. */
 export function score(
   { weights, units }: Scorer,
@@ -22,8 +41,7 @@ export function score(
   let total = 0;
   for (let unit = 0; unit < units; unit++) {
     const row = unit * (count + 2);
-    let sum = weights[row + count];
-    for (let index = 0; index < count; index++) sum += weights[row + index] * features[index];
+    const sum = dot(features, weights, row) + weights[row + count];
     activations[unit] = Math.max(0, sum);
     total += activations[unit] * weights[row + count + 1];
   }

@@ -6,16 +6,13 @@ function removeTrend(series: Float32Array, radius: number, output: Float32Array)
   let count = Math.min(radius, length);
   let sum = 0;
   for (let index = 0; index < count; index++) sum += series[index];
+  let share = 1 / count;
   for (let index = 0; index < length; index++) {
-    if (index + radius < length) {
-      sum += series[index + radius];
-      count++;
-    }
-    if (index > radius) {
-      sum -= series[index - radius - 1];
-      count--;
-    }
-    output[index] = series[index] - sum / count;
+    const enters = index + radius < length;
+    const leaves = index > radius;
+    sum += (enters ? series[index + radius] : 0) - (leaves ? series[index - radius - 1] : 0);
+    if (enters !== leaves) share = 1 / (count += enters ? 1 : -1);
+    output[index] = series[index] - sum * share;
   }
 }
 

@@ -5,7 +5,7 @@ export interface Windows {
 }
 
 /**
- * Gathers frames into half-overlapping windows, with one series for each of a frame's first `width`
+ * Gathers frames into overlapping windows, with one series for each of a frame's first `width`
  * values. `freshFrames` counts those that no earlier window held. The series are reused afterwards.
  */
 export function createWindows(
@@ -13,7 +13,7 @@ export function createWindows(
   size: number,
   onWindow: (series: Float32Array[], freshFrames: number) => void,
 ): Windows {
-  const hop = size / 2;
+  const hop = 0.75 * size;
   const capacity = size + hop;
   const values = new Float32Array(width * capacity);
   let filled = 0;
