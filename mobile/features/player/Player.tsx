@@ -53,7 +53,7 @@ function Controls(props: Omit<PlayerProps, 'open'> & { source: AudioSource }): R
       </View>
       {hasFailed && (
         <PlayerMessage
-          text={`This device couldn’t play this ${format.toUpperCase()} file. The analysis still stands.`}
+          text={`This device couldn’t play this ${format.toUpperCase()} file. Analysis is not affected.`}
         />
       )}
     </View>

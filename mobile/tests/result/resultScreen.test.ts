@@ -156,7 +156,7 @@ describe('the player', () => {
     await open({ format: 'ogg' });
     act(() => song().report({ error: 'Cannot Open' }));
     expect(
-      screen.getByText(/couldn’t play this OGG file. The analysis still stands/),
+      screen.getByText(/couldn’t play this OGG file. Analysis is not affected/),
     ).toBeOnTheScreen();
   });
 
