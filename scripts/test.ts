@@ -18,6 +18,7 @@ function nodeTests(): boolean {
     '--import',
     'tsx',
     '--test',
+    '--test-concurrency=2',
     '--test-reporter=spec',
     ...files,
   ]);
