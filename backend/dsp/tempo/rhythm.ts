@@ -13,8 +13,8 @@ export interface Rhythm {
   seconds: number;
 }
 
-/** Just over one step of 16-bit audio. */
-const SILENCE = 5e-5;
+/** −80 dB: dither stays under it. */
+const SILENCE = 1e-4;
 const LONGEST_OPENING_REST_SEC = 1;
 const LONGEST_CLOSING_REST_SEC = 2;
 
