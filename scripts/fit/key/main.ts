@@ -1,0 +1,50 @@
+import { writeFileSync } from 'node:fs';
+import { resolve } from 'node:path';
+
+import { format, resolveConfig } from 'prettier';
+
+import { type KeyModel, readKeyModel } from '../../../backend/dsp/key/model';
+import { readCorpus } from '../../../bench/corpus';
+import { fitClarity } from './fitClarity';
+import { fitWeighting } from './fitWeighting';
+import { gatherMaterial, type Material } from './material';
+import { printReport } from './report';
+
+const MODEL_PATH = resolve(import.meta.dirname, '../../../backend/dsp/key/model.json');
+
+function fitModel(material: Material): Record<keyof KeyModel, number[]> {
+  const { hidden, biases, output, major, minor } = fitWeighting(material);
+  const rounded = (values: Float64Array): number[] => [...values].map((value) => +value.toFixed(3));
+  return {
+    major: rounded(major),
+    minor: rounded(minor),
+    clarity: rounded(fitClarity(material)),
+    output: rounded(output),
+    biases: rounded(biases),
+    hidden: rounded(hidden),
+  };
+}
+
+const [folder] = process.argv.slice(2);
+if (!folder) {
+  console.error('Usage: node --import tsx scripts/fit/key/main.ts DIR');
+  process.exit(1);
+}
+
+const material = gatherMaterial(readCorpus(folder));
+
+const modelWithoutFold: Record<number, KeyModel> = {};
+for (const fold of new Set(material.clips.map(({ clip }) => clip.fold))) {
+  const clips = material.clips.filter(({ clip }) => clip.fold !== fold);
+  modelWithoutFold[fold] = readKeyModel(fitModel({ ...material, clips }));
+}
+console.log('Cross-validated');
+printReport(material.clips, (clip) => modelWithoutFold[clip.fold]);
+
+const stored = fitModel(material);
+const model = readKeyModel(stored);
+console.log('Fitted on all clips');
+printReport(material.clips, () => model);
+
+const style = { ...(await resolveConfig(MODEL_PATH)), filepath: MODEL_PATH };
+writeFileSync(MODEL_PATH, await format(JSON.stringify(stored), style));

@@ -1,0 +1,77 @@
+import type { Mode } from '@key-and-tempo/contract';
+
+export type Style = 'loop' | 'riff' | 'song' | 'jazz';
+
+/** Semitones: the root above the tonic, and the chord's tones above its root. */
+export interface Chord {
+  root: number;
+  tones: number[];
+}
+
+// Stock progressions, a chord a bar. A comma joins two chords that share a bar.
+// prettier-ignore
+const PROGRESSIONS: Record<Style, Record<Mode, string[]>> = {
+  loop: {
+    major: [
+      'I V vi IV', 'I vi IV V', 'I IV', 'I IV V IV', 'I IV vi V', 'I iii vi IV', 'I ii', 'I V IV IV',
+      'IV V I I', 'IV I V vi', 'ii V I I', 'I iii IV V', 'I I IV iv', 'I vi ii V', 'I', 'I V ii IV',
+    ],
+    minor: [
+      'i bVI bIII bVII', 'i bVII bVI bVII', 'i iv', 'i v', 'i bVI', 'i i bVI bVII', 'i i iv v',
+      'i bIII bVII bVI', 'i bVI iv v', 'i bVI iv V', 'i bVII bVI V', 'bVI bVII i i', 'i i bVI V',
+      'i v bVI iv', 'i bIII bVI bVII', 'i iv bVI v', 'iv v i i', 'bVI iv i bVII', 'i bVII iv iv',
+      'i i bVI v', 'i bIII iv bVI', 'i bVII v bVI', 'iv i', 'bVI v i i', 'i', 'i V', 'i bVII',
+      'iv bVI i bVII', 'i i bIII iv', 'i iv bVII bIII', 'i i i bVII', 'i i bVI iv',
+    ],
+  },
+  riff: {
+    major: ['I', 'I I I IV', 'I I IV V', 'I I bVII IV', 'I IV I V', 'I I I V'],
+    minor: [
+      'i', 'i', 'i', 'i i i bVII', 'i i i bII', 'i i bIII iv', 'i i bVI bVII', 'i i iv i', 'i IV',
+      'i i i i iv iv i i v iv i i', 'i i,bIII i iv,bIII', 'i i bVI v', 'i bVII,iv', 'i i i bVI,V',
+    ],
+  },
+  song: {
+    major: [
+      'I I IV IV I I V V', 'I IV V I', 'I V vi IV', 'I vi IV V', 'IV V I I', 'I I V V V V I I',
+      'IV IV I I II II V V', 'I I IV iv I V I I', 'vi IV I V', 'ii V I vi', 'I iii IV V',
+      'IV V iii vi ii V I I', 'I bVII IV I', 'I III vi IV I V I I', 'I ii iii IV ii V', 'IV I V I',
+      'I,V vi,iii IV,I IV,V', 'ii V ii V I I', 'vi V IV V I I',
+    ],
+    minor: [
+      'i iv V i', 'i bVI bIII bVII', 'i bVII bVI V', 'i iv bVII bIII bVI iio V i', 'i i iv iv i V i i',
+      'i v iv i', 'bVI bVII i i', 'i IV i IV', 'iv v i i', 'i bIII IV bVI i V i i', 'i i bVI V',
+      'i bVII bVI bVII', 'iv i V i', 'i ii bIII ii', 'i i iv bVII', 'iv bVII i i', 'bVI v i i',
+    ],
+  },
+  jazz: {
+    major: [
+      'ii V I I', 'I,vi ii,V', 'I,VI ii,V', 'iii VI ii V I I', 'I I II II ii V I ii,V',
+      'I v,I7 IV iv,bVII iii,VI ii,V I I', 'I viio,III vi II ii V I I', 'ii,V iii,VI ii,V I',
+      'III III VI VI II II V V I I', 'I7 IV7 I7 I7 IV7 IV7 I7 VI ii V I7,VI ii,V',
+      'ii V I IV viio III vi II ii V I I', 'IV iv I VI II V I I', 'I iii,biiio ii V',
+    ],
+    minor: [
+      'iio V i i', 'i,vio iio,V', 'i i iv iv i i bVI7 V i i', 'iv bVII bIII bVI iio V i i',
+      'i i iv iv iio V i i', 'i IV7', 'i iio,V i I7 iv iv iio V', 'i bVII bVI7 V', 'i i i bII7',
+    ],
+  },
+};
+
+const NUMERALS = ['I', '', 'II', '', 'III', 'IV', '', 'V', '', 'VI', '', 'VII'];
+const MAJOR_SEVENTH_ROOTS = { major: [0, 5], minor: [1, 3, 8] };
+
+function parseChord(symbol: string, mode: Mode): Chord {
+  const [, flat, numeral, suffix] = /^(b?)([iv]+)([o7]?)$/i.exec(symbol) ?? [];
+  const root = NUMERALS.indexOf(numeral.toUpperCase()) - flat.length;
+  const isMajor = numeral === numeral.toUpperCase();
+  const hasMajorSeventh = isMajor && !suffix && MAJOR_SEVENTH_ROOTS[mode].includes(root);
+  return { root, tones: [0, isMajor ? 4 : 3, suffix === 'o' ? 6 : 7, hasMajorSeventh ? 11 : 10] };
+}
+
+/** Each progression as bars of one or two seventh chords. */
+export function progressionsOf(style: Style, mode: Mode): Chord[][][] {
+  return PROGRESSIONS[style][mode].map((line) =>
+    line.split(' ').map((bar) => bar.split(',').map((symbol) => parseChord(symbol, mode))),
+  );
+}
