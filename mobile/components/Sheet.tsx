@@ -11,13 +11,15 @@ interface SheetProps {
   title: string;
   subtitle?: string;
   onClose: () => void;
+  /** The sheet's actions, which stay in reach while the rest scrolls. */
+  footer: ReactNode;
   children: ReactNode;
 }
 
 const SLIDE_DISTANCE = 160;
 
 /** Mount it to show it. */
-export function Sheet({ title, subtitle, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const drop = useSharedValue(SLIDE_DISTANCE);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
@@ -47,10 +49,11 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
             <IconButton raised icon="close" label="Close" onPress={onClose} />
           </View>
           <ScrollView keyboardShouldPersistTaps="handled">
-            <View className="gap-3 px-5 pt-2" style={{ paddingBottom: insets.bottom + 20 }}>
-              {children}
-            </View>
+            <View className="gap-3 px-5 py-2">{children}</View>
           </ScrollView>
+          <View className="px-5 pt-2" style={{ paddingBottom: Math.max(insets.bottom, 16) }}>
+            {footer}
+          </View>
         </View>
       </Animated.View>
     </Overlay>

@@ -39,17 +39,17 @@ export function KeyPickerSheet({ analysis, onClose }: EditorProps): ReactElement
   }
 
   return (
-    <Sheet title="Key" subtitle="Tap one to hear it." onClose={onClose}>
+    <Sheet
+      title="Key"
+      subtitle="Tap one to hear it."
+      onClose={onClose}
+      footer={
+        <Button label={action} aria-label={spoken(action)} disabled={!chosen} onPress={settle} />
+      }
+    >
       <KeyChoices mode="major" chosen={chosen} markOf={markOf} onChoose={listen} />
       <KeyChoices mode="minor" chosen={chosen} markOf={markOf} onChoose={listen} />
       {hasFailed && <Notice {...SOUND_FAILED} />}
-      <Button
-        label={action}
-        aria-label={spoken(action)}
-        className="mt-1"
-        disabled={!chosen}
-        onPress={settle}
-      />
     </Sheet>
   );
 }

@@ -24,6 +24,7 @@ export function TempoSheet({ analysis, onClose }: EditorProps): ReactElement {
   return (
     <Sheet
       title="Tempo"
+      footer={<Button label="Done" onPress={finish} />}
       subtitle={`Detected: ${describeBpm(analysis.bpm)}`}
       onClose={() => {
         draft.save();
@@ -65,7 +66,6 @@ export function TempoSheet({ analysis, onClose }: EditorProps): ReactElement {
           Tap here on each beat, eight times or more.
         </Text>
       </Touchable>
-      <Button label="Done" onPress={finish} />
     </Sheet>
   );
 }

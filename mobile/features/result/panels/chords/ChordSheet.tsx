@@ -45,6 +45,19 @@ export function ChordSheet(props: ChordSheetProps): ReactElement {
       title={isTextLarge ? chord.name.replace('diminished', 'dim') : chord.name}
       subtitle={`Chord ${degree} of ${keyName(musicKey)}`}
       onClose={onClose}
+      footer={
+        <View className="flex-row items-center gap-3">
+          <IconButton raised icon="back" label="Previous chord" onPress={() => step(-1)} />
+          <Button
+            icon="sound"
+            label="Play"
+            aria-label="Play chord"
+            className="flex-1"
+            onPress={() => sound.play(chord)}
+          />
+          <IconButton raised icon="forward" label="Next chord" onPress={() => step(1)} />
+        </View>
+      }
     >
       <ChordFacts chord={chord} />
       <Card flush className="flex-row items-center justify-center gap-3 p-3">
@@ -56,18 +69,6 @@ export function ChordSheet(props: ChordSheetProps): ReactElement {
         </View>
       </Card>
       {sound.hasFailed && <Notice {...SOUND_FAILED} />}
-      {/* Last, so that they stay under the thumb as the sheet's height changes. */}
-      <View className="flex-row items-center gap-3">
-        <IconButton raised icon="back" label="Previous chord" onPress={() => step(-1)} />
-        <Button
-          icon="sound"
-          label="Play"
-          aria-label="Play chord"
-          className="flex-1"
-          onPress={() => sound.play(chord)}
-        />
-        <IconButton raised icon="forward" label="Next chord" onPress={() => step(1)} />
-      </View>
     </Sheet>
   );
 }
