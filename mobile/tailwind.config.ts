@@ -34,6 +34,7 @@ export default {
       full: '9999px',
     },
     fontSize: {
+      hero: type(88, 96, -2),
       readout: type(56, 64, -1.5),
       display: type(40, 46, -1.2),
       title: type(32, 38, -0.9),

@@ -13,7 +13,7 @@ interface ChipProps {
 
 export function Chip({ label, hue = 'accent' }: ChipProps): ReactElement {
   return (
-    <View className={`max-w-full rounded-full px-2.5 py-1 ${TINT_CLASS[hue]}`}>
+    <View className={`max-w-full rounded-md px-2.5 py-1 ${TINT_CLASS[hue]}`}>
       <Text variant="caption" tone={hue}>
         {label}
       </Text>

@@ -4,6 +4,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { TEXT_CLASS, type Tone } from '@/theme/tones';
 
 const VARIANT_CLASS = {
+  hero: 'text-hero font-extrabold',
   readout: 'text-readout font-extrabold',
   display: 'text-display font-extrabold',
   title: 'text-title font-extrabold',

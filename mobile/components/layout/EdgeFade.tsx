@@ -15,6 +15,7 @@ export function EdgeFade({ edge, height }: EdgeFadeProps): ReactElement {
   return (
     <LinearGradient
       colors={[`${page}00`, `${page}E6`, page]}
+      locations={[0, 0.25, 1]}
       start={{ x: 0, y: 1 - towardsEdge }}
       end={{ x: 0, y: towardsEdge }}
       style={{ position: 'absolute', left: 0, right: 0, [edge]: 0, height, pointerEvents: 'none' }}

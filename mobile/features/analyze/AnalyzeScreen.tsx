@@ -15,6 +15,8 @@ import { useAnalyzeScreen } from './useAnalyzeScreen';
 
 export function AnalyzeScreen(): ReactElement {
   const { run, refusal, isOffline, isSignedIn, chooseFile } = useAnalyzeScreen();
+  // The picker shrinks under a message, so that its button stays in view on a small phone.
+  const hasNews = isOffline || refusal !== null || run.hasFailed;
   return (
     <Page title="Analyze" subtitle="Find the key and tempo of any song">
       {isOffline && (
@@ -28,11 +30,13 @@ export function AnalyzeScreen(): ReactElement {
       {refusal && <Notice title={refusal.headline} detail={refusal.detail} />}
       {run.id && <AnalysisStatus id={run.id} onRetry={run.retry} />}
       {!run.isWorking && (
-        <Card className="gap-4">
-          <View className="items-center gap-1 rounded-control border border-dashed border-line bg-inset px-4 py-10">
-            <View className="mb-3 h-22 w-22 items-center justify-center rounded-full bg-accent-tint">
-              <Icon name="analyze" size={44} color="accent" />
-            </View>
+        <Card className={`gap-4 ${hasNews ? '' : 'grow'}`}>
+          <View className="grow items-center justify-center gap-1 rounded-control border border-dashed border-line bg-inset p-4">
+            {!hasNews && (
+              <View className="mb-3 h-22 w-22 items-center justify-center rounded-full bg-accent-tint">
+                <Icon name="analyze" size={44} color="accent" />
+              </View>
+            )}
             <Text variant="lead" className="text-center">
               A song, a sample or a loop
             </Text>

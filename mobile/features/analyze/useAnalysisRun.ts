@@ -1,6 +1,8 @@
 import { router, useNavigation } from 'expo-router';
 import { useState } from 'react';
 
+import { useAnalysis } from '@/features/history/store/analysisStore';
+
 import {
   type AudioInput,
   type Outcome,
@@ -14,6 +16,7 @@ export interface AnalysisRun {
   /** The analysis that this screen is waiting on, or that failed. Show it with `AnalysisStatus`. */
   id: string | null;
   isWorking: boolean;
+  hasFailed: boolean;
   /** Rejects only if the device could not store a row, in which case nothing was started. */
   start: (input: AudioInput) => Promise<Outcome>;
   retry: () => void;
@@ -25,6 +28,7 @@ export function useAnalysisRun(): AnalysisRun {
   const navigation = useNavigation();
   const [id, setId] = useState<string | null>(null);
   const isWorking = useJobs((jobs) => id !== null && id in jobs);
+  const status = useAnalysis(id ?? '')?.status;
 
   async function follow(run: Run): Promise<Outcome> {
     setId(run.id);
@@ -36,6 +40,7 @@ export function useAnalysisRun(): AnalysisRun {
   return {
     id,
     isWorking,
+    hasFailed: !isWorking && status !== undefined && status !== 'done',
     start: async (input) => follow(await startAnalysis(input)),
     retry: () => void (id && follow(retryAnalysis(id))),
     dismiss: () => setId(null),

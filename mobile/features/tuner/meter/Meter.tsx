@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
@@ -13,6 +13,8 @@ import { BOX } from './geometry';
 import { Needle } from './Needle';
 import { Scale } from './Scale';
 
+/** From this height the note is set large enough to read from a music stand. */
+const TALL_WINDOW = 760;
 const FIGURE = { variant: 'row', tone: 'secondary', tabular: true, numberOfLines: 1 } as const;
 
 /** Every line keeps its place without a reading, and each part renders only when its text changes. */
@@ -41,10 +43,12 @@ function NoteName(): ReactElement {
   const note = useTunerStore(({ reading }) => reading?.note);
   const octave = useTunerStore(({ reading }) => reading?.octave);
   const isInTune = useTunerStore(({ reading }) => verdictOf(reading) === 'inTune');
+  const isTall = useWindowDimensions().height >= TALL_WINDOW;
+  const isLargeText = useIsLargeText();
   const tone = isInTune ? 'good' : note ? 'ink' : 'faint';
   return (
     <View accessible testID="tuner-note" className="flex-row items-baseline">
-      <Text variant="readout" tone={tone}>
+      <Text variant={isTall && !isLargeText ? 'hero' : 'readout'} tone={tone}>
         {note ?? '–'}
       </Text>
       <Text variant="heading" tone={tone}>
