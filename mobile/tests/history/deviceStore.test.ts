@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { loadSession, useSession } from '@/features/account/sessionStore';
 import { clock } from '@/features/core/clock';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { ApiError } from '@/features/core/api/ApiError';
 import { withoutCache } from '@/features/settings/localData';
