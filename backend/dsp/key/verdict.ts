@@ -36,7 +36,7 @@ export function decideKey(hearing: Hearing, model: KeyModel): KeyFindings {
     const noKey = { keyTonic: null, keyMode: null, keyConfidence: null, runnerUpKey: null };
     return { ...noKey, tuningCents: null, dominantNotes: [] };
   }
-  const [best, second] = correlateWithKeys(weighChroma(chromagram, model), model)
+  const [best, second] = correlateWithKeys(weighChroma(chromagram, model.networks), model)
     .map((correlation, index) => ({ correlation, key: KEYS[index] }))
     .sort((a, b) => b.correlation - a.correlation);
   const gap = best.correlation - second.correlation;

@@ -78,15 +78,17 @@ export function weighNote(
   return 2 / (1 + Math.exp(-logit));
 }
 
-/** The recording's one chroma vector. */
-export function weighChroma(chromagram: Chromagram, weighting: Weighting): Float64Array {
+/** The recording's one chroma vector, with each note at the mean of the networks' weights. */
+export function weighChroma(chromagram: Chromagram, networks: Weighting[]): Float64Array {
   const contexts = buildContexts(chromagram);
   const inputs = new Float64Array(INPUT_COUNT);
-  const activations = new Float64Array(weighting.biases.length);
+  const activations = new Float64Array(networks[0].biases.length);
   const chroma = openingChroma(chromagram);
   for (let at = 0; at < chromagram.full.length; at++) {
     readInputs(contexts, at, inputs);
-    chroma[at % 12] += chromagram.full[at] * weighNote(weighting, inputs, activations);
+    let weight = 0;
+    for (const network of networks) weight += weighNote(network, inputs, activations);
+    chroma[at % 12] += (chromagram.full[at] * weight) / networks.length;
   }
   return chroma;
 }

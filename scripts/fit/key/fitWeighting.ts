@@ -62,8 +62,8 @@ function drawClip(clips: HeardClip[], chance: Chance): Example {
 }
 
 /** Fits the note weighting and the two profiles together. */
-export function fitWeighting({ clips, pieces }: Material): Parameters {
-  const chance = createChance(2);
+export function fitWeighting({ clips, pieces }: Material, seed: number): Parameters {
+  const chance = createChance(seed);
   const model = createParameters();
   model.hidden.set(model.hidden.map(() => chance.between(-0.08, 0.08)));
   model.output.set(model.output.map((_, unit) => (unit % 2 ? 0.1 : -0.1)));

@@ -3,7 +3,8 @@ import { resolve } from 'node:path';
 
 import { format, resolveConfig } from 'prettier';
 
-import { type KeyModel, readKeyModel } from '../../../backend/dsp/key/model';
+import { standardise } from '../../../backend/dsp/key/correlation';
+import { type KeyModel, readKeyModel, type StoredKeyModel } from '../../../backend/dsp/key/model';
 import { readCorpus } from '../../../bench/corpus';
 import { fitClarity } from './fitClarity';
 import { fitWeighting } from './fitWeighting';
@@ -12,16 +13,28 @@ import { printReport } from './report';
 
 const MODEL_PATH = resolve(import.meta.dirname, '../../../backend/dsp/key/model.json');
 
-function fitModel(material: Material): Record<keyof KeyModel, number[]> {
-  const { hidden, biases, output, major, minor } = fitWeighting(material);
-  const rounded = (values: Float64Array): number[] => [...values].map((value) => +value.toFixed(3));
+const SEEDS = [2, 3, 4];
+
+const rounded = (values: Float64Array): number[] => [...values].map((value) => +value.toFixed(3));
+
+function meanProfile(profiles: Float64Array[]): Float64Array {
+  const units = profiles.map((profile) => standardise(profile).unit);
+  return units[0].map(
+    (_, degree) => units.reduce((sum, unit) => sum + unit[degree], 0) / units.length,
+  );
+}
+
+function fitModel(material: Material): StoredKeyModel {
+  const fits = SEEDS.map((seed) => fitWeighting(material, seed));
   return {
-    major: rounded(major),
-    minor: rounded(minor),
+    major: rounded(meanProfile(fits.map(({ major }) => major))),
+    minor: rounded(meanProfile(fits.map(({ minor }) => minor))),
     clarity: rounded(fitClarity(material)),
-    output: rounded(output),
-    biases: rounded(biases),
-    hidden: rounded(hidden),
+    networks: fits.map(({ output, biases, hidden }) => ({
+      output: rounded(output),
+      biases: rounded(biases),
+      hidden: rounded(hidden),
+    })),
   };
 }
 
