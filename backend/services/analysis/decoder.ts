@@ -4,12 +4,14 @@ import { SAMPLE_RATE } from '../../dsp/detector';
 import { type FfmpegArgs, type FfmpegRun, runFfmpeg } from './ffmpeg';
 
 const FRAME_BYTES = 2 * Float32Array.BYTES_PER_ELEMENT;
-const BLOCK_FRAMES = 8192;
+const BLOCK_FRAMES = 16_384;
+/** Half the default filter length, and a block a write: each write wakes the worker. */
+const RESAMPLE = `aresample=${SAMPLE_RATE}:filter_size=16,asetnsamples=${BLOCK_FRAMES}:p=0`;
 
 /** Interleaved floats in two channels, because a mono downmix silences opposed channels. */
 export const DECODE_ARGS: FfmpegArgs = {
   input: [],
-  output: ['-ac', '2', '-ar', String(SAMPLE_RATE), '-f', 'f32le', '-flush_packets', '0', 'pipe:1'],
+  output: ['-af', RESAMPLE, '-ac', '2', '-f', 'f32le', '-avioflags', 'direct', 'pipe:1'],
 };
 
 export interface Excerpt {

@@ -15,7 +15,9 @@ export interface Task {
   cancelPort: MessagePort;
 }
 
-const WARM_UP_SEC = 30;
+const WARM_UP_SEC = 60;
+/** V8 specialises its code to the first analyser, and compiles it again for later ones. */
+const WARM_UP_ROUNDS = 3;
 
 /** Analyses a pulsing chord, so that the first upload meets compiled code. */
 function warmUp(): void {
@@ -29,7 +31,7 @@ function warmUp(): void {
   analyser.finish();
 }
 
-warmUp();
+for (let round = 0; round < WARM_UP_ROUNDS; round++) warmUp();
 
 let standby: StandbyDecoder | undefined;
 
