@@ -16,6 +16,9 @@ const SPACING_STEPS = [
 export default {
   content: ['./{app,components,features,providers,theme}/**/*.{ts,tsx}'],
   darkMode: 'class',
+  // Both would add rules to every element on web, which slows each style pass. Views reset themselves.
+  corePlugins: { preflight: false },
+  experimental: { optimizeUniversalDefaults: true },
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset ships no types
   presets: [require('nativewind/preset')],
   theme: {
