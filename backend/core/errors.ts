@@ -1,7 +1,7 @@
 import type { ErrorCode } from '@key-and-tempo/contract';
 
 /** A refusal that the client is told about, with a message written for its user. */
-export class ApiError extends Error {
+export class CodedError extends Error {
   readonly retryAfterSec?: number;
 
   constructor(
@@ -14,8 +14,8 @@ export class ApiError extends Error {
   }
 }
 
-export function serverBusy(cause?: unknown): ApiError {
-  return new ApiError('busy', 'The server is busy. Try again in a moment.', {
+export function serverBusy(cause?: unknown): CodedError {
+  return new CodedError('busy', 'The server is busy. Try again in a moment.', {
     retryAfterSec: 5,
     cause,
   });

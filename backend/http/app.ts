@@ -7,7 +7,7 @@ import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zo
 import { z } from 'zod';
 
 import type { Config } from '../core/config';
-import { ApiError } from '../core/errors';
+import { CodedError } from '../core/errors';
 import { drain } from './drain';
 import { replyWithError } from './errorReplies';
 
@@ -62,7 +62,7 @@ export async function createApp(config: Config): Promise<FastifyInstance> {
     global: false,
     max: config.rateLimitPerMinute,
     errorResponseBuilder: (_request, { after }) =>
-      new ApiError('rate_limited', `Too many requests. Try again in ${after}.`),
+      new CodedError('rate_limited', `Too many requests. Try again in ${after}.`),
   });
   await app.register(swagger, {
     openapi: {
@@ -78,7 +78,7 @@ export async function createApp(config: Config): Promise<FastifyInstance> {
   app.setNotFoundHandler(async ({ method, url, headers }, reply) => {
     const isPageVisit = ['GET', 'HEAD'].includes(method) && headers.accept?.includes('text/html');
     if (webDir && isPageVisit && !API_PATH.test(url)) return reply.sendFile('index.html');
-    throw new ApiError('not_found', 'There is nothing at this address.');
+    throw new CodedError('not_found', 'There is nothing at this address.');
   });
 
   const health = {

@@ -35,7 +35,6 @@ const SYMBOLS = {
   synced: ['checkmark.icloud', 'cloud_done'],
   theme: ['circle.lefthalf.filled', 'contrast'],
   tuner: ['tuningfork', 'speed'],
-  undo: ['arrow.uturn.backward', 'undo'],
   warning: ['exclamationmark.triangle', 'warning'],
 } satisfies Record<string, [SFSymbol, AndroidSymbol]>;
 

@@ -9,7 +9,7 @@ import { watchNetwork } from '@/features/core/network';
 import { analysisStore } from '@/features/history/store/analysisStore';
 import { loadSettings } from '@/features/settings/settingsStore';
 
-import { AppTheme } from './AppTheme';
+import { ChosenTheme } from './ChosenTheme';
 import { watchSync } from './watchSync';
 
 void preventAutoHideAsync();
@@ -37,10 +37,10 @@ export function AppProviders({ children }: { children: ReactNode }): ReactElemen
   if (!isReady) return null;
   return (
     <GestureHandlerRootView>
-      <AppTheme>
+      <ChosenTheme>
         {children}
         <PromptHost />
-      </AppTheme>
+      </ChosenTheme>
     </GestureHandlerRootView>
   );
 }

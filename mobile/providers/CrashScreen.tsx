@@ -6,13 +6,13 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { reportCrash } from '@/features/core/crashReports';
 
-import { AppTheme } from './AppTheme';
+import { ChosenTheme } from './ChosenTheme';
 
 /** Takes the place of the whole app after an error. The router hides the splash screen for it. */
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
   useEffect(() => reportCrash(error), [error]);
   return (
-    <AppTheme>
+    <ChosenTheme>
       <ScrollView className="flex-1 bg-page" contentContainerStyle={{ flexGrow: 1 }}>
         <View className="grow justify-center py-12">
           <EmptyState
@@ -24,6 +24,6 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
           </EmptyState>
         </View>
       </ScrollView>
-    </AppTheme>
+    </ChosenTheme>
   );
 }

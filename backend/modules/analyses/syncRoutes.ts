@@ -8,7 +8,7 @@ import {
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
-import { ApiError } from '../../core/errors';
+import { CodedError } from '../../core/errors';
 import { BEARER_SECURITY as security, requireAccount } from '../../http/bearer';
 import { answersWith } from '../../http/errorReplies';
 import type { Auth } from '../auth/useCases';
@@ -50,7 +50,7 @@ export const syncRoutes: FastifyPluginAsyncZod<{ auth: Auth; sync: Sync }> = asy
       },
     },
     async ({ accountId, params: { id }, body }) => {
-      if (body.id !== id) throw new ApiError('bad_request', 'The id differs from the path’s.');
+      if (body.id !== id) throw new CodedError('bad_request', 'The id differs from the path’s.');
       return sync.put(accountId, body);
     },
   );

@@ -6,7 +6,7 @@ import {
   type Tombstone,
 } from '@key-and-tempo/contract';
 
-import { ApiError } from '../../core/errors';
+import { CodedError } from '../../core/errors';
 import type { AudioStore } from '../../services/audioStore';
 import type { AnalysisRepository, Unstamped } from './repository';
 
@@ -87,7 +87,7 @@ export function createSync(
     async findAudio(ownerId, id) {
       const stored = await repository.find(ownerId, id);
       if (!stored || stored.syncState === 'deleted' || !stored.remoteAudioPath) {
-        throw new ApiError('not_found', 'The server has no audio for this analysis.');
+        throw new CodedError('not_found', 'The server has no audio for this analysis.');
       }
       return { ...audioStore.locate(ownerId, id), format: stored.format };
     },

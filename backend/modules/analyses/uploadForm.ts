@@ -7,7 +7,7 @@ import {
 } from '@key-and-tempo/contract';
 import type { FastifyRequest } from 'fastify';
 
-import { ApiError } from '../../core/errors';
+import { CodedError } from '../../core/errors';
 import type { TempFile } from '../../services/uploadFolder';
 import type { Upload } from './analyseUseCases';
 
@@ -24,11 +24,11 @@ const LARGEST_FORM_BYTES = MAX_FILE_BYTES + 1024 ** 2;
 /** What the parser reports for a part that has no type. */
 const UNSTATED_MIME_TYPE = 'text/plain';
 
-const refusal = ({ errorCode, headline, detail }: FileRefusal): ApiError =>
-  new ApiError(errorCode, `${headline}. ${detail}`);
+const refusal = ({ errorCode, headline, detail }: FileRefusal): CodedError =>
+  new CodedError(errorCode, `${headline}. ${detail}`);
 
-const malformed = (): ApiError =>
-  new ApiError('bad_request', 'Send multipart/form-data with one part named “file”.');
+const malformed = (): CodedError =>
+  new CodedError('bad_request', 'Send multipart/form-data with one part named “file”.');
 
 async function readForm(request: FastifyRequest, target: TempFile) {
   const fields = new Map<string, unknown>();
@@ -55,7 +55,7 @@ async function readForm(request: FastifyRequest, target: TempFile) {
 /** Streams the file part to `target`, then checks it and the fields, which come in any order. */
 export async function receiveUpload(request: FastifyRequest, target: TempFile): Promise<Upload> {
   const { fields, file } = await readForm(request, target).catch((error: unknown) => {
-    const isOurs = error instanceof ApiError || (error as NodeJS.ErrnoException).syscall;
+    const isOurs = error instanceof CodedError || (error as NodeJS.ErrnoException).syscall;
     throw isOurs ? error : malformed();
   });
   const parsed = uploadFieldsSchema
@@ -63,7 +63,7 @@ export async function receiveUpload(request: FastifyRequest, target: TempFile): 
     .safeParse({ ...fields, fileName: fields.fileName || file.name });
   if (!parsed.success) {
     const [{ path, message }] = parsed.error.issues;
-    throw new ApiError('bad_request', `${path.join('.')}: ${message}`);
+    throw new CodedError('bad_request', `${path.join('.')}: ${message}`);
   }
   const mimeType = file.mimeType === UNSTATED_MIME_TYPE ? null : file.mimeType;
   const check = checkAudioFile({ name: parsed.data.fileName, mimeType });

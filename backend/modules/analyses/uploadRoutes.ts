@@ -3,7 +3,7 @@ import type { FastifyReply } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
-import { ApiError } from '../../core/errors';
+import { CodedError } from '../../core/errors';
 import { BEARER_SECURITY, bearerToken } from '../../http/bearer';
 import { answersWith } from '../../http/errorReplies';
 import type { UploadFolder } from '../../services/uploadFolder';
@@ -22,7 +22,7 @@ function whenAbandoned({ raw }: FastifyReply): AbortSignal {
   const abandoned = new AbortController();
   raw.on('close', () => {
     if (!raw.writableEnded)
-      abandoned.abort(new ApiError('bad_request', 'The upload was cancelled.'));
+      abandoned.abort(new CodedError('bad_request', 'The upload was cancelled.'));
   });
   return abandoned.signal;
 }

@@ -2,7 +2,7 @@ import { createHash, randomBytes, randomInt, randomUUID, scrypt } from 'node:cry
 
 import { type Session, SIGN_IN_CODE_LENGTH } from '@key-and-tempo/contract';
 
-import { ApiError } from '../../core/errors';
+import { CodedError } from '../../core/errors';
 import type { Mailer } from '../../services/mailer';
 import type { AuthRepository } from './repository';
 
@@ -39,7 +39,7 @@ export function createAuth(repository: AuthRepository, mailer: Mailer, now: () =
     if (sent.length >= CODES_PER_HOUR) {
       const waitSec = Math.ceil((sent[CODES_PER_HOUR - 1].createdAt + HOUR_MS - createdAt) / 1000);
       const message = `Too many codes for this address. Try again in ${Math.ceil(waitSec / 60)} min.`;
-      throw new ApiError('rate_limited', message, { retryAfterSec: waitSec });
+      throw new CodedError('rate_limited', message, { retryAfterSec: waitSec });
     }
     const serial = (sent[0]?.serial ?? 0) + 1;
     const row = { email, serial, salt, codeHash, triesLeft: TRIES_PER_CODE, createdAt };
@@ -57,7 +57,7 @@ export function createAuth(repository: AuthRepository, mailer: Mailer, now: () =
         // Only a code that nobody has tried is given back, or failing mail would buy guesses.
         await repository.removeUntriedCode({ email, serial }, TRIES_PER_CODE);
         const message = 'The code could not be sent. Check the address and try again.';
-        throw new ApiError('busy', message, { retryAfterSec: 30, cause });
+        throw new CodedError('busy', message, { retryAfterSec: 30, cause });
       }
       return { expiresInSec: CODE_VALID_MINUTES * 60 };
     },
@@ -70,7 +70,7 @@ export function createAuth(repository: AuthRepository, mailer: Mailer, now: () =
         (await repository.spendTry(latest)) &&
         (await hashCode(code, latest.salt)) === latest.codeHash &&
         (await repository.redeemCode(latest));
-      if (!accepted) throw new ApiError('unauthorized', 'Code not accepted');
+      if (!accepted) throw new CodedError('unauthorized', 'Code not accepted');
       const userId = await repository.findOrAddAccount(email, randomUUID());
       const idToken = randomBytes(32).toString('base64url');
       await repository.addSession(hashToken(idToken), userId, now());
@@ -79,7 +79,7 @@ export function createAuth(repository: AuthRepository, mailer: Mailer, now: () =
 
     async identify(token) {
       const accountId = await repository.findSessionAccount(hashToken(token));
-      if (!accountId) throw new ApiError('unauthorized', 'Sign in again.');
+      if (!accountId) throw new CodedError('unauthorized', 'Sign in again.');
       return accountId;
     },
 

@@ -4,14 +4,14 @@ import { MIN_DURATION_SEC } from '@key-and-tempo/contract';
 import { Piscina } from 'piscina';
 
 import type { Limits } from '../../core/config';
-import { ApiError, serverBusy } from '../../core/errors';
+import { CodedError, serverBusy } from '../../core/errors';
 import type { Measurement, Outcome } from './analyseFile';
 import { requireFfmpeg } from './ffmpeg';
 import type { Task } from './worker';
 import { workerSource } from './workerBundle';
 
 export interface AnalysisPool {
-  /** Throws an `ApiError` for audio that cannot be analysed and for a full queue. */
+  /** Throws a `CodedError` for audio that cannot be analysed and for a full queue. */
   analyse(path: string, signal: AbortSignal): Promise<Measurement>;
   close(): Promise<void>;
 }
@@ -71,7 +71,7 @@ export async function startAnalysisPool(limits: Limits, linkPrefix: string): Pro
       if (unanswered >= limits.workers + limits.waitingAnalyses) throw serverBusy();
       unanswered++;
       const outcome = await run(path, signal).finally(() => unanswered--);
-      if (typeof outcome === 'string') throw new ApiError(outcome, MESSAGE_BY_FAULT[outcome]);
+      if (typeof outcome === 'string') throw new CodedError(outcome, MESSAGE_BY_FAULT[outcome]);
       return outcome;
     },
     close: () => pool.close(),

@@ -1,4 +1,4 @@
-import { ApiError } from '@/features/core/api/ApiError';
+import { RequestFailure } from '@/features/core/api/RequestFailure';
 import { formatCount } from '@/features/core/formatCount';
 
 export interface Problem {
@@ -12,7 +12,7 @@ export const NEEDS_CONNECTION: Problem = {
 };
 
 export function describeProblem(error: unknown): Problem {
-  if (!(error instanceof ApiError)) {
+  if (!(error instanceof RequestFailure)) {
     return {
       title: 'Couldn’t save on this device',
       detail: 'Free some space, then ask for a new code.',

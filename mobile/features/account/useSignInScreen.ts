@@ -3,7 +3,7 @@ import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 
 import { leavePage } from '@/components/layout/HeaderButtons';
-import { hasErrorCode } from '@/features/core/api/ApiError';
+import { hasErrorCode } from '@/features/core/api/RequestFailure';
 import { useIsOffline } from '@/features/core/network';
 
 import { requestCode, verifyCode } from './api';

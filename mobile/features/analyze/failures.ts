@@ -1,8 +1,8 @@
 import { type Analysis, MIN_DURATION_SEC, refuseFile } from '@key-and-tempo/contract';
 
-import type { ApiErrorCode } from '@/features/core/api/ApiError';
+import type { RequestFailureCode } from '@/features/core/api/RequestFailure';
 
-export type FailureCode = ApiErrorCode | 'interrupted' | 'audio_missing' | 'device_full';
+export type FailureCode = RequestFailureCode | 'interrupted' | 'audio_missing' | 'device_full';
 
 export interface Failure {
   headline: string;

@@ -2,7 +2,7 @@ import type { Analysis, ServerRecord } from '@key-and-tempo/contract';
 import { create } from 'zustand';
 
 import { useSession } from '@/features/account/sessionStore';
-import { ApiError, hasErrorCode } from '@/features/core/api/ApiError';
+import { RequestFailure, hasErrorCode } from '@/features/core/api/RequestFailure';
 import { clock } from '@/features/core/clock';
 import { audioSize, removeAudio } from '@/features/core/files/audioFiles';
 import { newId } from '@/features/core/newId';
@@ -87,7 +87,7 @@ function runJob(id: string, { prepare, undo }: JobSteps): Run {
       return await analyzeRow(id, request.signal, report);
     } catch (error) {
       if (!request.signal.aborted) {
-        return markFailed(id, error instanceof ApiError ? error.code : 'device_full').then(
+        return markFailed(id, error instanceof RequestFailure ? error.code : 'device_full').then(
           () => 'failed',
         );
       }
@@ -112,7 +112,7 @@ async function analyzeRow(
   onProgress: (fraction: number) => void,
 ): Promise<Outcome> {
   const row = analysisStore.find(id);
-  if (!row) throw new ApiError('cancelled');
+  if (!row) throw new RequestFailure('cancelled');
   const audioPath = row.localAudioPath;
   if (!audioPath || (await audioSize(audioPath)) === null) {
     await markFailed(id, 'audio_missing');

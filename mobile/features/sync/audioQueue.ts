@@ -1,7 +1,7 @@
 import type { Analysis } from '@key-and-tempo/contract';
 import { z } from 'zod';
 
-import { ApiError, type ApiErrorCode } from '@/features/core/api/ApiError';
+import { RequestFailure, type RequestFailureCode } from '@/features/core/api/RequestFailure';
 import { storedValue } from '@/features/core/storedValue';
 
 import { storeAnswers, type SyncContext } from './syncContext';
@@ -13,7 +13,7 @@ const UPLOADS_PER_MINUTE = 15;
 /** A full account takes the whole upload before it says so, so it is seldom asked again. */
 const ACCOUNT_FULL_WAIT_MS = 24 * 60 * MINUTE_MS;
 
-const ABOUT_THE_FILE: ApiErrorCode[] = [
+const ABOUT_THE_FILE: RequestFailureCode[] = [
   'bad_request',
   'too_large',
   'unsupported_format',
@@ -43,7 +43,7 @@ export function createAudioQueue(context: SyncContext): () => void {
       );
       return record.syncState === 'deleted' || record.remoteAudioPath ? 0 : ACCOUNT_FULL_WAIT_MS;
     } catch (error) {
-      if (!(error instanceof ApiError)) throw error;
+      if (!(error instanceof RequestFailure)) throw error;
       if (error.retryAfterSec) return error.retryAfterSec * 1000;
       if (!ABOUT_THE_FILE.includes(error.code)) throw error;
       unsendable.add(row.id);

@@ -1,6 +1,6 @@
 import { type Analysis, instantSchema, type ServerRecord } from '@key-and-tempo/contract';
 
-import { ApiError } from '@/features/core/api/ApiError';
+import { RequestFailure } from '@/features/core/api/RequestFailure';
 import { type StoredValue, storedValue, type ValueStorage } from '@/features/core/storedValue';
 import type { AnalysisStore } from '@/features/history/store/createAnalysisStore';
 
@@ -40,7 +40,7 @@ export function storeAnswers(
   plan: Parameters<AnalysisStore['apply']>[0],
 ): Promise<void> {
   return store.apply((rows) => {
-    if (signal.aborted) throw new ApiError('cancelled');
+    if (signal.aborted) throw new RequestFailure('cancelled');
     return plan(rows);
   });
 }

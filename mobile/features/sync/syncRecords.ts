@@ -1,6 +1,6 @@
 import type { ServerRecord } from '@key-and-tempo/contract';
 
-import { hasErrorCode } from '@/features/core/api/ApiError';
+import { hasErrorCode } from '@/features/core/api/RequestFailure';
 import { inBatches } from '@/features/core/inBatches';
 import type { Row } from '@/features/history/store/storedRow';
 

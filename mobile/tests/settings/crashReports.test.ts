@@ -1,7 +1,7 @@
 import Bugsnag from '@bugsnag/expo';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { ApiError } from '@/features/core/api/ApiError';
+import { RequestFailure } from '@/features/core/api/RequestFailure';
 import { reportCrash, startCrashReports } from '@/features/core/crashReports';
 
 import { press, renderApp, screen } from '../support/renderApp';
@@ -37,7 +37,7 @@ describe('with a key', () => {
     reportCrash(new RangeError('Cannot open SECRET.mp3', { cause: new Error('SECRET@a.com') }));
     reportCrash(new Error('Failed', { cause: { title: 'SECRET' } }));
     reportCrash({ idToken: 'SECRET' });
-    reportCrash(new ApiError('timeout'));
+    reportCrash(new RequestFailure('timeout'));
 
     const errors = mockPayloads.map((payload) => JSON.parse(payload).events[0].exceptions[0]);
     expect(errors).toHaveLength(4);

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { ApiError } from '@/features/core/api/ApiError';
+import { RequestFailure } from '@/features/core/api/RequestFailure';
 import { withoutCache } from '@/features/settings/localData';
 
 import { serverRules } from './serverRules';
@@ -36,7 +36,9 @@ async function createWorld(skewsMs) {
   const serverNow = () => world.time;
   const travel = () =>
     new Promise((resolve, reject) =>
-      world.inFlight.push((isLost) => (isLost ? reject(new ApiError('unreachable')) : resolve())),
+      world.inFlight.push((isLost) =>
+        isLost ? reject(new RequestFailure('unreachable')) : resolve(),
+      ),
     );
   async function network(_call, reachServer) {
     await travel();

@@ -1,4 +1,4 @@
-import { ApiError } from '@/features/core/api/ApiError';
+import { RequestFailure } from '@/features/core/api/RequestFailure';
 import { withoutCache } from '@/features/settings/localData';
 
 import { sampleAnalysis } from '../support/sampleAnalysis';
@@ -13,7 +13,7 @@ function scriptedNetwork() {
   return {
     network: (call, reach) => script[call.name]?.shift()?.(reach) ?? reach(),
     refuse: (name, ...error) =>
-      (script[name] ??= []).push(() => Promise.reject(new ApiError(...error))),
+      (script[name] ??= []).push(() => Promise.reject(new RequestFailure(...error))),
     hold(name) {
       let release;
       const released = new Promise((resolve) => (release = resolve));

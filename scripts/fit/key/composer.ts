@@ -1,7 +1,7 @@
 import type { Key, Mode } from '@key-and-tempo/contract';
 
 import { SAMPLE_RATE } from '../../../backend/dsp/detector';
-import type { Chance } from './chance';
+import type { Chance } from '../chance';
 import { createInstrument, type Instrument } from './instrument';
 import { type Chord, progressionsOf, type Style } from './progressions';
 

@@ -3,7 +3,7 @@ import type { Key } from '@key-and-tempo/contract';
 import type { Hearing } from '../../../backend/dsp/key/hearing';
 import { buildContexts, INPUT_COUNT } from '../../../backend/dsp/key/weighting';
 import { createAdam } from '../adam';
-import { type Chance, createChance } from './chance';
+import { type Chance, createChance } from '../chance';
 import { createBackpropagation, type Example, type Parameters } from './gradient';
 import type { HeardClip, Material } from './material';
 

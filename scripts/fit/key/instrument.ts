@@ -1,6 +1,6 @@
 import { SAMPLE_RATE } from '../../../backend/dsp/detector';
 import { midiToHz } from '../../../backend/tests/audio/synth';
-import type { Chance } from './chance';
+import type { Chance } from '../chance';
 
 export type Instrument = (at: number, length: number, midi: number) => void;
 

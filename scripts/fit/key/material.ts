@@ -5,8 +5,8 @@ import { createListener, type Hearing } from '../../../backend/dsp/key/hearing';
 import { synthesizeSpeech } from '../../../backend/tests/audio/unpitched';
 import { type Clip, ROOM_FILTER } from '../../../bench/corpus';
 import { decodeClip } from '../decodeClip';
-import { inRandomRoom, randomNoise, remixed, transposed } from './alterations';
-import { type Chance, createChance } from './chance';
+import { inRandomRoom, randomNoise, remixed, transposed } from '../alterations';
+import { type Chance, createChance } from '../chance';
 import { composePiece, composeHeldChord } from './composer';
 
 export interface KeyedHearing extends Hearing {

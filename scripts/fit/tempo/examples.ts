@@ -3,8 +3,8 @@ import { type Candidate, findCandidates } from '../../../backend/dsp/tempo/candi
 import { createRhythmMeter, type Rhythm } from '../../../backend/dsp/tempo/rhythm';
 import { type Clip, ROOM_FILTER } from '../../../bench/corpus';
 import { decodeClip } from '../decodeClip';
-import { mixed, randomNoise, shelved, transposed } from '../key/alterations';
-import { type Chance, createChance } from '../key/chance';
+import { mixed, randomNoise, shelved, transposed } from '../alterations';
+import { type Chance, createChance } from '../chance';
 import { synthesizePiece } from './synthetic/arrange';
 import { synthesizeBeatless } from './synthetic/beatless';
 

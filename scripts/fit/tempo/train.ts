@@ -7,7 +7,7 @@ import {
 } from '../../../backend/dsp/tempo/scorer';
 import { tempoAcc1 } from '../../../bench/scores';
 import { createAdam } from '../adam';
-import { type Chance, createChance } from '../key/chance';
+import { type Chance, createChance } from '../chance';
 import type { Example } from './examples';
 import { measureScaling, type Scaling, storeScorer } from './scaling';
 

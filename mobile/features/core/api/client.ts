@@ -3,7 +3,7 @@ import type { z } from 'zod';
 
 import { useIsOffline } from '../network';
 import { API_URL } from './address';
-import { ApiError } from './ApiError';
+import { RequestFailure } from './RequestFailure';
 import { sendFile } from './sendFile';
 import type { FileUpload, RawAnswer } from './transport';
 
@@ -69,12 +69,12 @@ export function uploadFile<Answer>(
   );
 }
 
-/** Sends one request, and throws an `ApiError` for every way that it can fail. */
+/** Sends one request, and throws a `RequestFailure` for every way that it can fail. */
 async function exchange<Answer>(
   call: Call<Answer>,
   send: (signal: AbortSignal, noteProgress: () => void) => Promise<RawAnswer>,
 ): Promise<Answer> {
-  if (call.signal?.aborted) throw new ApiError('cancelled');
+  if (call.signal?.aborted) throw new RequestFailure('cancelled');
   const request = new AbortController();
   const abort = (): void => request.abort();
   let stallTimer = setTimeout(abort, STALL_LIMIT_MS);
@@ -87,17 +87,17 @@ async function exchange<Answer>(
   clearTimeout(stallTimer);
   call.signal?.removeEventListener('abort', abort);
 
-  if (call.signal?.aborted) throw new ApiError('cancelled');
+  if (call.signal?.aborted) throw new RequestFailure('cancelled');
   if (answer) return interpret(call, answer);
-  if (request.signal.aborted) throw new ApiError('timeout');
-  throw new ApiError(useIsOffline.getState() ? 'offline' : 'unreachable');
+  if (request.signal.aborted) throw new RequestFailure('timeout');
+  throw new RequestFailure(useIsOffline.getState() ? 'offline' : 'unreachable');
 }
 
 function interpret<Answer>({ schema, token }: Call<Answer>, answer: RawAnswer): Answer {
   if (answer.status >= 300) {
     const refusal = parseBody(errorBodySchema, answer);
     if (token && refusal.errorCode === 'unauthorized') observer?.onTokenRefused(token);
-    throw new ApiError(refusal.errorCode, Number(answer.header('retry-after')) || null);
+    throw new RequestFailure(refusal.errorCode, Number(answer.header('retry-after')) || null);
   }
   const value = parseBody(schema, answer);
   const serverTime = Date.parse(answer.header('date') ?? '');
@@ -110,6 +110,6 @@ function parseBody<Value>(schema: z.ZodType<Value>, { body }: RawAnswer): Value 
     return schema.parse(body ? JSON.parse(body) : undefined);
   } catch {
     // Not our server's answer: a proxy's error page, or a Wi-Fi login.
-    throw new ApiError('unreachable');
+    throw new RequestFailure('unreachable');
   }
 }

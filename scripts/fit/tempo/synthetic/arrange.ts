@@ -1,5 +1,5 @@
 import { SAMPLE_RATE } from '../../../../backend/dsp/detector';
-import type { Chance } from '../../key/chance';
+import type { Chance } from '../../chance';
 import { addEcho, addReverb, mixInto } from './mixing';
 import { drums, onEveryBeat, type Part, PITCHED_PARTS, type Session } from './parts';
 import { STYLES } from './styles';

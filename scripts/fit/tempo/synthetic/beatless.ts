@@ -1,8 +1,8 @@
 import { SAMPLE_RATE } from '../../../../backend/dsp/detector';
 import { midiToHz } from '../../../../backend/tests/audio/synth';
 import { synthesizeSpeech } from '../../../../backend/tests/audio/unpitched';
-import { inRandomRoom, mixed, randomNoise, shelved } from '../../key/alterations';
-import type { Chance } from '../../key/chance';
+import { inRandomRoom, mixed, randomNoise, shelved } from '../../alterations';
+import type { Chance } from '../../chance';
 import { addReverb, mixInto } from './mixing';
 import { drawVoice, render } from './voices';
 

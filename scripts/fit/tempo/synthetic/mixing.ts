@@ -1,5 +1,5 @@
 import { SAMPLE_RATE } from '../../../../backend/dsp/detector';
-import type { Chance } from '../../key/chance';
+import type { Chance } from '../../chance';
 
 export function mixInto(
   track: Float32Array,

@@ -1,4 +1,4 @@
-import type { Chance } from '../../key/chance';
+import type { Chance } from '../../chance';
 import type { Pattern, Style } from './styles';
 import { drawKit, drawVoice, type Voice } from './voices';
 

@@ -1,6 +1,6 @@
 import { SAMPLE_RATE } from '../../../../backend/dsp/detector';
 import { midiToHz } from '../../../../backend/tests/audio/synth';
-import type { Chance } from '../../key/chance';
+import type { Chance } from '../../chance';
 
 /** Renders a note of a pitched instrument. */
 export type Voice = (midi: number, seconds: number) => Float32Array;

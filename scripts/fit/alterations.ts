@@ -1,4 +1,4 @@
-import { SAMPLE_RATE } from '../../../backend/dsp/detector';
+import { SAMPLE_RATE } from '../../backend/dsp/detector';
 import type { Chance } from './chance';
 
 /** Plays the samples faster or slower, which moves their pitch. */

@@ -9,7 +9,7 @@ import { PALETTES } from '@/theme/palettes';
 import { ThemeScope } from '@/theme/ThemeScope';
 
 /** Applies the chosen theme to the screens, the navigator behind them and the system's bars. */
-export function AppTheme({ children }: { children: ReactNode }): ReactElement {
+export function ChosenTheme({ children }: { children: ReactNode }): ReactElement {
   const choice = useSettings((settings) => settings.theme);
   const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = choice === 'system' ? deviceScheme : choice;

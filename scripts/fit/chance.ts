@@ -1,4 +1,4 @@
-import { seededRandom } from '../../../backend/tests/audio/synth';
+import { seededRandom } from '../../backend/tests/audio/synth';
 
 export interface Chance {
   between(low: number, high: number): number;
