@@ -1,11 +1,16 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
+import type { ViewStyle } from 'react-native';
 
 import { useTheme } from '@/theme/ThemeScope';
 
 interface EdgeFadeProps {
   edge: 'top' | 'bottom';
   height: number;
+}
+
+export function edgeStyle(edge: EdgeFadeProps['edge'], height: number): ViewStyle {
+  return { position: 'absolute', left: 0, right: 0, [edge]: 0, height, pointerEvents: 'none' };
 }
 
 /** Fades scrolling content into the page before it reaches the system bars or floating controls. */
@@ -18,7 +23,7 @@ export function EdgeFade({ edge, height }: EdgeFadeProps): ReactElement {
       locations={[0, 0.25, 1]}
       start={{ x: 0, y: 1 - towardsEdge }}
       end={{ x: 0, y: towardsEdge }}
-      style={{ position: 'absolute', left: 0, right: 0, [edge]: 0, height, pointerEvents: 'none' }}
+      style={edgeStyle(edge, height)}
     />
   );
 }

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 export const GUTTER = 16;
 export const TAB_BAR_HEIGHT = 64;
 export const HEADER_BUTTONS_TOP = 12;
+export const BLUR_INTENSITY = 20;
 const TITLE_TOP = 66;
 
 /** The space under the floating tab bar. */
