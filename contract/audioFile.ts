@@ -13,7 +13,8 @@ export const MAX_FILE_BYTES = 200 * 1024 ** 2;
 export const MIN_DURATION_SEC = 5;
 /** Longer audio is analysed in evenly spread excerpts that add up to this. */
 export const MAX_ANALYZED_SEC = 20 * 60;
-export const ACCEPTED_FILES = 'MP3, WAV, FLAC, OGG or M4A, up to 200 MB';
+export const ACCEPTED_FORMATS = 'MP3, WAV, FLAC, OGG or M4A';
+export const ACCEPTED_SIZE = 'up to 200 MB';
 
 const HEADLINE_BY_REFUSAL = {
   too_large: 'File is larger than 200 MB',
@@ -41,7 +42,7 @@ export function refuseFile(errorCode: FileRefusal['errorCode'], name: string): F
   return {
     errorCode,
     headline: HEADLINE_BY_REFUSAL[errorCode],
-    detail: `“${name}” can’t be analyzed. Choose ${ACCEPTED_FILES}.`,
+    detail: `“${name}” can’t be analyzed. Choose ${ACCEPTED_FORMATS}, ${ACCEPTED_SIZE}.`,
   };
 }
 

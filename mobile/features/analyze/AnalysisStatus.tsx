@@ -9,7 +9,7 @@ import { useIsOffline } from '@/features/core/network';
 import { useAnalysis } from '@/features/history/store/analysisStore';
 import { useTheme } from '@/theme/ThemeScope';
 
-import { describeFailure } from './failures';
+import { describeFailure, isFaultOfFile } from './failures';
 import { useJobs } from './pipeline';
 
 interface AnalysisStatusProps {
@@ -43,7 +43,12 @@ export function AnalysisStatus({ id, onRetry }: AnalysisStatusProps): ReactEleme
         {analysis.title}
       </Text>
       <Notice title={headline} detail={detail} />
-      <Button label="Retry" disabled={isOffline} onPress={onRetry} />
+      <Button
+        kind={isFaultOfFile(analysis.errorCode) ? 'muted' : 'filled'}
+        label="Retry"
+        disabled={isOffline}
+        onPress={onRetry}
+      />
     </Card>
   );
 }

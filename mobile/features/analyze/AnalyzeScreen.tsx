@@ -1,4 +1,4 @@
-import { ACCEPTED_FILES } from '@key-and-tempo/contract';
+import { ACCEPTED_FORMATS, ACCEPTED_SIZE } from '@key-and-tempo/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -41,7 +41,7 @@ export function AnalyzeScreen(): ReactElement {
               A song, a sample or a loop
             </Text>
             <Text tone="faint" className="text-center">
-              {ACCEPTED_FILES}
+              {`${ACCEPTED_FORMATS},\n${ACCEPTED_SIZE}`}
             </Text>
           </View>
           <Button label="Choose file" disabled={isOffline} onPress={chooseFile} />

@@ -54,6 +54,11 @@ const FAILURES: Partial<Record<string, Failure>> = {
   device_full: DEVICE_FULL,
 } satisfies Partial<Record<FailureCode, Failure>>;
 
+/** Whether sending the same file again will most likely end the same way. */
+export function isFaultOfFile(errorCode: string | null): boolean {
+  return ['too_large', 'unsupported_format', 'decode_error', 'too_short'].includes(errorCode ?? '');
+}
+
 export function describeFailure({ errorCode, fileName }: Analysis): Failure {
   if (errorCode === 'too_large' || errorCode === 'unsupported_format') {
     return refuseFile(errorCode, fileName);

@@ -1,6 +1,7 @@
 import type { Analysis } from '@key-and-tempo/contract';
 import { z } from 'zod';
 
+import { isFaultOfFile } from '@/features/analyze/failures';
 import { RequestFailure, type RequestFailureCode } from '@/features/core/api/RequestFailure';
 import { storedValue } from '@/features/core/storedValue';
 
@@ -13,14 +14,8 @@ const UPLOADS_PER_MINUTE = 15;
 /** A full account takes the whole upload before it says so, so it is seldom asked again. */
 const ACCOUNT_FULL_WAIT_MS = 24 * 60 * MINUTE_MS;
 
-const ABOUT_THE_FILE: RequestFailureCode[] = [
-  'bad_request',
-  'too_large',
-  'unsupported_format',
-  'decode_error',
-  'too_short',
-  'internal',
-];
+const isAboutOneFile = (code: RequestFailureCode): boolean =>
+  isFaultOfFile(code) || code === 'bad_request' || code === 'internal';
 
 /**
  * Uploads the audio that the server lacks, one file at a time and smallest first. The rows are the
@@ -45,7 +40,7 @@ export function createAudioQueue(context: SyncContext): () => void {
     } catch (error) {
       if (!(error instanceof RequestFailure)) throw error;
       if (error.retryAfterSec) return error.retryAfterSec * 1000;
-      if (!ABOUT_THE_FILE.includes(error.code)) throw error;
+      if (!isAboutOneFile(error.code)) throw error;
       unsendable.add(row.id);
       return 0;
     }
