@@ -20,6 +20,9 @@ export function createAnalyser(): Detector<Findings> {
       key.cut();
       tempo.cut();
     },
-    finish: () => ({ ...key.finish(), bpm: tempo.finish() }),
+    finish() {
+      const { bpm, isWholeBars } = tempo.finish();
+      return { ...key.finish(isWholeBars), bpm };
+    },
   };
 }

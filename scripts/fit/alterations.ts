@@ -47,29 +47,55 @@ export function randomNoise(seconds: number, chance: Chance): Float32Array {
   return shelved(white, chance.between(20, 600), chance.pick([1, 4, 10, 100]));
 }
 
-/** A small speaker, a few reflections and some noise. */
-export function inRandomRoom(samples: Float32Array, chance: Chance): Float32Array {
+interface Reflection {
+  seconds: number;
+  gain: number;
+}
+
+/** A small speaker, the reflections and some noise. */
+function inRoom(samples: Float32Array, chance: Chance, reflect: () => Reflection[]): Float32Array {
   const cutoff = chance.between(100, 300);
   const direct = shelved(shelved(samples, cutoff, 0), cutoff, 0);
   const result = direct.slice();
-  for (let echoes = chance.below(6); echoes > 0; echoes--) {
-    const delay = Math.round(chance.between(0.005, 0.12) * SAMPLE_RATE);
-    const gain = chance.between(0.1, 0.5);
+  for (const { seconds, gain } of reflect()) {
+    const delay = Math.round(seconds * SAMPLE_RATE);
     for (let index = delay; index < result.length; index++)
       result[index] += gain * direct[index - delay];
   }
   return mixed(result, randomNoise(7, chance), chance.between(0.02, 0.3));
 }
 
-/** The same music in another mix or place, at the same pitch. */
+/** A room with a few distinct echoes. */
+export function inRandomRoom(samples: Float32Array, chance: Chance): Float32Array {
+  return inRoom(samples, chance, () =>
+    Array.from({ length: chance.below(6) }, () => ({
+      seconds: chance.between(0.005, 0.12),
+      gain: chance.between(0.1, 0.5),
+    })),
+  );
+}
+
+/** A room whose 60 reflections fade 60 dB in 0.5 s, and together lie 0 to 10 dB under the sound. */
+export function inReverberantRoom(samples: Float32Array, chance: Chance): Float32Array {
+  return inRoom(samples, chance, () => {
+    const delays = Array.from({ length: 60 }, () => chance.between(0.003, 0.2));
+    const gains = delays.map((seconds) => chance.pick([-1, 1]) * 10 ** (-6 * seconds));
+    const scale = 10 ** chance.between(-0.5, 0) / Math.hypot(...gains);
+    return delays.map((seconds, index) => ({ seconds, gain: scale * gains[index] }));
+  });
+}
+
+/** The same music in another mix, and as often as `roomShare` in a room, at the same pitch. */
 export function remixed(
   samples: Float32Array,
   drums: Float32Array[],
+  roomShare: number,
   chance: Chance,
 ): Float32Array {
   const toned = shelved(samples, chance.between(100, 1200), 2 ** chance.between(-2, 2));
   const band = chance.happens(0.4)
     ? mixed(toned, chance.pick(drums), chance.between(0.3, 1.4))
     : toned;
-  return chance.happens(0.3) ? inRandomRoom(band, chance) : band;
+  if (!chance.happens(roomShare)) return band;
+  return chance.pick([inRandomRoom, inReverberantRoom])(band, chance);
 }

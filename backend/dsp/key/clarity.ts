@@ -37,6 +37,18 @@ function countPartials(frames: PeakFrame[]) {
   };
 }
 
+/** From 0 to 1: how far the levels lean to one side of the circle of fifths, as a key's notes do. */
+function measureLean(chroma: Float64Array): number {
+  let [x, y, total] = [0, 0, 0];
+  chroma.forEach((level, pitchClass) => {
+    const angle = (2 * Math.PI * 7 * pitchClass) / 12;
+    x += level * Math.cos(angle);
+    y += level * Math.sin(angle);
+    total += level;
+  });
+  return Math.hypot(x, y) / total;
+}
+
 /** How the chroma is shaped in each step, and how it changes from step to step. */
 function describeHarmony(full: Float32Array) {
   const mean = new Float64Array(12);
@@ -56,6 +68,7 @@ function describeHarmony(full: Float32Array) {
     strongestSum += strongest;
   }
   return {
+    lean: measureLean(mean),
     variety: variance / full.length,
     // A chord's departure from the mean carries into the next step, and a syllable's does not.
     persistence: Math.max(0, covariance / full.length),
@@ -70,7 +83,7 @@ export function measureClaritySigns(
   chromagram: Chromagram,
 ): number[] {
   const { clear, held, strongShare } = countPartials(frames);
-  const { variety, persistence, sharpness } = describeHarmony(chromagram.full);
+  const { lean, variety, persistence, sharpness } = describeHarmony(chromagram.full);
   // The offsets keep the logarithms of small values in bounds.
   const signs = [
     tuningAgreement + 0.03,
@@ -81,7 +94,7 @@ export function measureClaritySigns(
     variety + 0.001,
     sharpness + 0.001,
   ];
-  return [1, ...signs.map(Math.log)];
+  return [1, lean, ...signs.map(Math.log)];
 }
 
 /** The log odds that the audio is pitched music. */

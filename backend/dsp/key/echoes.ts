@@ -1,5 +1,5 @@
 import { realFft } from '../fft';
-import { BIN_COUNT, FRAME_SIZE, POSITION_COUNT, POSITIONS_PER_BIN } from './peaks';
+import { BIN_COUNT, FRAME_SIZE, type Peaks, POSITION_COUNT, POSITIONS_PER_BIN } from './peaks';
 
 // An echo combs the spectrum, so some notes come out louder than played and others all but vanish.
 // The comb runs evenly through the treble too, where music is mostly noise, so it is measured there.
@@ -13,8 +13,8 @@ const DELAYS = { from: 100, to: 1660, block: 156 };
 const MIN_TIMES_MEDIAN = 9;
 const MAX_ECHOES = 12;
 /** A held note sees a deeper comb than the noise in which it was measured. */
-const DEPTH_FOR_NOTES = 3;
-const MAX_LOG_GAIN = 1.5;
+const DEPTH_FOR_NOTES = 2.5;
+const MAX_GAIN = 4;
 const SIZE = FRAME_SIZE * POSITIONS_PER_BIN;
 
 interface Echo {
@@ -80,5 +80,17 @@ export function echoCancellingGains(logSpectrum: Float64Array): Float32Array {
       value = next;
     }
   }
-  return comb.map((level) => Math.exp(-Math.max(-MAX_LOG_GAIN, Math.min(MAX_LOG_GAIN, level))));
+  return comb.map((level) => 1 / Math.max(1 / MAX_GAIN, 1 + level));
+}
+
+/** Gives the peaks, in place, the heights that they would have had without the echoes. */
+export function undoEchoes({ frames, logSpectrum }: Peaks): void {
+  const gains = echoCancellingGains(logSpectrum);
+  for (const { positions, weights, prominences } of frames) {
+    for (let peak = 0; peak < positions.length; peak++) {
+      const prominence = prominences[peak] * gains[positions[peak]];
+      weights[peak] *= Math.max(0, prominence - 1) / (prominences[peak] - 1);
+      prominences[peak] = prominence;
+    }
+  }
 }

@@ -6,7 +6,15 @@ import { decideKey, type KeyFindings } from './verdict';
 
 const MODEL = readKeyModel(storedModel);
 
-export function createKeyDetector(): Detector<KeyFindings> {
+interface KeyDetector extends Detector<KeyFindings> {
+  /** The tempo detector tells whether the audio is whole bars, which marks a loop. */
+  finish(isWholeBars?: boolean): KeyFindings;
+}
+
+export function createKeyDetector(): KeyDetector {
   const listener = createListener();
-  return { ...listener, finish: () => decideKey(listener.finish(), MODEL) };
+  return {
+    ...listener,
+    finish: (isWholeBars = false) => decideKey(listener.finish(), isWholeBars, MODEL),
+  };
 }

@@ -5,6 +5,7 @@ export const FRAME_SIZE = 4096;
 export const BIN_COUNT = FRAME_SIZE / 2;
 /** A peak's position counts eighths of an FFT bin. */
 export const POSITIONS_PER_BIN = 8;
+export const HZ_PER_POSITION = SAMPLE_RATE / FRAME_SIZE / POSITIONS_PER_BIN;
 const LOWEST_BIN = 12;
 const HIGHEST_BIN = 1040;
 export const POSITION_COUNT = (HIGHEST_BIN + 1) * POSITIONS_PER_BIN;
@@ -22,6 +23,7 @@ const LOG_PER_FLOAT_BIT = Math.LN2 / 2 ** 23;
 export interface PeakFrame {
   power: number;
   positions: Uint16Array;
+  /** In proportion to the prominence, less 1. */
   weights: Float32Array;
   /** How many times each peak is as high as its floor. */
   prominences: Float32Array;
@@ -36,7 +38,7 @@ export interface Peaks {
 
 /** The MIDI note, with its fraction, at each position. */
 export const PITCH_AT = Float32Array.from({ length: POSITION_COUNT }, (_, position) => {
-  const hz = (Math.max(1, position) / POSITIONS_PER_BIN) * (SAMPLE_RATE / FRAME_SIZE);
+  const hz = Math.max(1, position) * HZ_PER_POSITION;
   return 69 + 12 * Math.log2(hz / 440);
 });
 
@@ -99,8 +101,10 @@ function describeFrame(power: number, [before, now, after]: Float32Array[]): Pea
     const offset = (2 * (now[bin + 1] - now[bin - 1])) / (now[bin - 1] + 2 * height + now[bin + 1]);
     const sustain = Math.min(1, Math.max(before[bin], after[bin]) / height);
     positions[peak] = (bin + offset) * POSITIONS_PER_BIN + 0.5;
-    weights[peak] = (sustain * (height - floor)) / Math.sqrt(floor);
     prominences[peak] = height / floor;
+    // The floor to the power 3/8, so that the loud parts of the spectrum count somewhat more.
+    const loudness = Math.sqrt(Math.sqrt(floor * Math.sqrt(floor)));
+    weights[peak] = sustain * loudness * (prominences[peak] - 1);
   }
   return { power, positions, weights, prominences };
 }

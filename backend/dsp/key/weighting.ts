@@ -1,5 +1,5 @@
 import type { Chromagram } from './chromagram';
-import { openingChroma } from './opening';
+import { type Form, openingChroma } from './loops';
 
 // A note says more or less about the key depending on its company: as a chord's root or an overtone,
 // in a cadence or in passing. A small network hears each pitch class in its context and weighs it
@@ -79,11 +79,15 @@ export function weighNote(
 }
 
 /** The recording's one chroma vector, with each note at the mean of the networks' weights. */
-export function weighChroma(chromagram: Chromagram, networks: Weighting[]): Float64Array {
+export function weighChroma(
+  chromagram: Chromagram,
+  form: Form,
+  networks: Weighting[],
+): Float64Array {
   const contexts = buildContexts(chromagram);
   const inputs = new Float64Array(INPUT_COUNT);
   const activations = new Float64Array(networks[0].biases.length);
-  const chroma = openingChroma(chromagram);
+  const chroma = openingChroma(chromagram, form);
   for (let at = 0; at < chromagram.full.length; at++) {
     readInputs(contexts, at, inputs);
     let weight = 0;

@@ -1,5 +1,6 @@
 import type { Detector } from '../detector';
 import { findCandidates } from './candidates';
+import { isLoopOf } from './loopLength';
 import { refineTempo } from './refine';
 import { createRhythmMeter } from './rhythm';
 import { chooseTempo, loadScorer } from './scorer';
@@ -7,17 +8,24 @@ import weights from './weights.json';
 
 const scorer = loadScorer(weights);
 
-/** Answers in BPM with one decimal, or null when there is no steady beat. */
-export function createTempoDetector(): Detector<number | null> {
+export interface Tempo {
+  /** With one decimal, or null when there is no steady beat. */
+  bpm: number | null;
+  /** Whether the audio is 2, 4, 8… bars long at that tempo. */
+  isWholeBars: boolean;
+}
+
+export function createTempoDetector(): Detector<Tempo> {
   const meter = createRhythmMeter();
   return {
     push: meter.push,
     cut: meter.cut,
     finish() {
       const rhythm = meter.finish();
-      if (!rhythm) return null;
-      const bpm = chooseTempo(scorer, findCandidates(rhythm));
-      return bpm === null ? null : refineTempo(rhythm, bpm);
+      const roughBpm = rhythm && chooseTempo(scorer, findCandidates(rhythm));
+      if (!roughBpm) return { bpm: null, isWholeBars: false };
+      const bpm = refineTempo(rhythm, roughBpm);
+      return { bpm, isWholeBars: isLoopOf(rhythm.seconds, bpm) };
     },
   };
 }

@@ -3,6 +3,8 @@ import type { Key } from '@key-and-tempo/contract';
 export interface SongOptions {
   /** Without a key the song is drums alone. */
   key?: Key;
+  /** Four triads, one a bar, in semitones above the tonic. */
+  chords?: readonly number[][];
   bpm: number;
   seconds: number;
   sampleRate?: number;
@@ -82,7 +84,7 @@ export function synthesizeSong(options: SongOptions): Float32Array {
       track.hat(at + beatSec / 2);
     }
     if (!key) continue;
-    const chord = PROGRESSIONS[key.mode][Math.floor(beat / 4) % 4];
+    const chord = (options.chords ?? PROGRESSIONS[key.mode])[Math.floor(beat / 4) % 4];
     const tonic = 48 + key.tonic + cents / 100;
     for (const interval of chord) track.note(at, beatSec, tonic + interval, 0.06);
     track.note(at, beatSec, tonic - 12 + chord[0], 0.09);

@@ -56,3 +56,14 @@ export function synthesizeSpeech(seconds: number, sampleRate: number, seed = 1):
   }
   return samples;
 }
+
+/** The buzz of the mains over a faint hiss. The higher `rollOff`, the duller it is. */
+export function synthesizeHum(hz: number, rollOff: number, seconds: number, sampleRate: number) {
+  return synthesizeNoise('white', seconds * sampleRate).map((hiss, index) => {
+    let buzz = 0;
+    for (let harmonic = 1; harmonic <= 20; harmonic++) {
+      buzz += Math.sin((2 * Math.PI * hz * harmonic * index) / sampleRate) / harmonic ** rollOff;
+    }
+    return 0.03 * buzz + 0.01 * hiss;
+  });
+}

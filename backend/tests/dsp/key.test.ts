@@ -7,8 +7,8 @@ import fc from 'fast-check';
 import { SAMPLE_RATE } from '../../dsp/detector';
 import { KEYS } from '../../dsp/key/correlation';
 import { createKeyDetector } from '../../dsp/key/keyDetector';
-import { createTrack, synthesizeSong } from '../audio/synth';
-import { synthesizeNoise, synthesizeSpeech } from '../audio/unpitched';
+import { createTrack, midiToHz, synthesizeSong } from '../audio/synth';
+import { synthesizeHum, synthesizeNoise, synthesizeSpeech } from '../audio/unpitched';
 
 const E_MINOR: Key = { tonic: 4, mode: 'minor' };
 const B_FLAT_MAJOR: Key = { tonic: 10, mode: 'major' };
@@ -71,16 +71,29 @@ describe('key of music', () => {
     assert.deepEqual(new Set(strongest), new Set([4, 11]));
   });
 
-  it('is that of a held chord', () => {
-    for (const key of KEYS) {
-      const track = createTrack(6, SAMPLE_RATE);
-      for (const interval of [0, key.mode === 'major' ? 4 : 3, 7]) {
-        track.note(0, 6, 52 + ((key.tonic + 8) % 12) + interval, 0.1, 0);
+  const chordPlayers: Record<
+    string,
+    (track: ReturnType<typeof createTrack>, midi: number) => void
+  > = {
+    held: (track, midi) => track.note(0, 6, midi, 0.1, 0),
+    'held in pure tones': (track, midi) =>
+      track.add(0, 6, (time) => 0.2 * Math.sin(2 * Math.PI * midiToHz(midi) * time)),
+    'struck every second': (track, midi) => {
+      for (let at = 0; at < 6; at++) track.note(at, 1, midi, 0.1);
+    },
+  };
+  for (const [manner, play] of Object.entries(chordPlayers)) {
+    it(`is that of one chord, ${manner}`, () => {
+      for (const key of KEYS) {
+        const track = createTrack(6, SAMPLE_RATE);
+        for (const interval of [0, key.mode === 'major' ? 4 : 3, 7]) {
+          play(track, 52 + ((key.tonic + 8) % 12) + interval);
+        }
+        const { keyTonic, keyMode } = detect(track.samples);
+        assert.deepEqual({ tonic: keyTonic, mode: keyMode }, key);
       }
-      const { keyTonic, keyMode } = detect(track.samples);
-      assert.deepEqual({ tonic: keyTonic, mode: keyMode }, key);
-    }
-  });
+    });
+  }
 
   it('is the same at any level', () => {
     for (const decibels of [20, -20, -50]) {
@@ -88,9 +101,9 @@ describe('key of music', () => {
     }
   });
 
-  it('is the same after a long silence or a long hiss', () => {
+  it('is the same after a long silence, hiss or hum', () => {
     const hiss = atDecibels(synthesizeNoise('pink', 60 * SAMPLE_RATE), -45);
-    for (const pause of [silence(120), hiss])
+    for (const pause of [silence(120), hiss, synthesizeHum(60, 1, 40, SAMPLE_RATE)])
       assertConfident(detect(pause, song(E_MINOR)), E_MINOR);
   });
 
@@ -101,6 +114,12 @@ describe('key of music', () => {
         assertConfident(findings, key);
         assert.ok(Math.abs(findings.tuningCents! - cents) <= 5, `${findings.tuningCents} cents`);
       }
+    }
+  });
+
+  it('is unsure a quarter tone off, where the next key fits as well', () => {
+    for (const cents of [-49, 48]) {
+      assert.ok(detect(song(E_MINOR, { cents })).keyConfidence! < LOW_CONFIDENCE);
     }
   });
 
@@ -146,6 +165,14 @@ describe('no clear key', () => {
       }
     });
   }
+
+  it('in mains hum', () => {
+    for (const hz of [50, 49.96, 60, 60.03]) {
+      for (const rollOff of [0.5, 1, 2, 3]) {
+        assert.deepEqual(detect(synthesizeHum(hz, rollOff, 10, SAMPLE_RATE)), NO_KEY);
+      }
+    }
+  });
 
   it('in drums alone', () => {
     for (const bpm of [70, 120, 174]) assert.deepEqual(detect(song(undefined, { bpm })), NO_KEY);

@@ -13,7 +13,7 @@ const A_MINOR = { tonic: 9, mode: 'minor' } as const;
 function tempoOf(...chunks: Float32Array[]) {
   const detector = createTempoDetector();
   for (const chunk of chunks) detector.push(chunk);
-  return detector.finish();
+  return detector.finish().bpm;
 }
 
 const song = (bpm: number, seconds: number, options: Partial<SongOptions> = {}) =>
@@ -129,7 +129,7 @@ describe('the tempo', () => {
       detector.push(samples.subarray(start * SAMPLE_RATE, (start + 30) * SAMPLE_RATE));
       detector.cut();
     }
-    assert.equal(detector.finish(), 127.5);
+    assert.equal(detector.finish().bpm, 127.5);
   });
 });
 
@@ -166,7 +166,7 @@ describe('the same music has the same tempo', () => {
       detectors[1].push(other.subarray(start, start + 5000));
     }
     assert.deepEqual(
-      detectors.map((detector) => detector.finish()),
+      detectors.map((detector) => detector.finish().bpm),
       [113.4, 96],
     );
   });

@@ -30,7 +30,7 @@ function tempoOfFile(path: string) {
   const bytes = execFileSync('ffmpeg', ['-v', 'error', '-i', `file:${path}`, ...output]);
   const detector = createTempoDetector();
   detector.push(new Float32Array(new Uint8Array(bytes).buffer));
-  return detector.finish();
+  return detector.finish().bpm;
 }
 
 describe('the tempo survives encoding', () => {

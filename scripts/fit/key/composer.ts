@@ -3,7 +3,7 @@ import type { Key, Mode } from '@key-and-tempo/contract';
 import { SAMPLE_RATE } from '../../../backend/dsp/detector';
 import type { Chance } from '../chance';
 import { createInstrument, type Instrument } from './instrument';
-import { type Chord, progressionsOf, type Style } from './progressions';
+import { type Chord, drawProgression, type Style } from './progressions';
 
 /** A chord with its place in seconds. */
 interface Change extends Chord {
@@ -24,6 +24,12 @@ const TUNE_DEGREES: Record<Mode, number[]> = {
   major: [0, 0, 0, 0, 2, 2, 2, 4, 4, 4, 5, 7, 7, 7, 9, 9, 11],
   minor: [0, 0, 0, 0, 0, 2, 2, 3, 3, 3, 5, 5, 7, 7, 7, 8, 10, 10],
 };
+
+// Bass, chords and tune.
+const BAND_PARTS = ['c', 'bc', 'bct', 'bct', 'bct', 'bct', 'bct', 'bct'];
+const LOOP_PARTS = ['b', 'c', 't', 'bc', 'bt', 'ct', 'bct', 'bct'];
+/** Without overtones the fifth is weaker, and the subdominant can pass for the key. */
+const PURE_TONE_SHARE = 0.15;
 
 /** The note of a degree of the key within the octave above `lowest`. */
 function noteAbove(lowest: number, { tonic }: Key, degree: number): number {
@@ -74,7 +80,7 @@ function playChords(piece: Piece, instrument: Instrument): void {
   const { key, style, chance } = piece;
   const lowest = 46 + chance.below(20);
   const isPowerChord = style === 'riff' && chance.happens(0.4);
-  const hasSevenths = style === 'jazz' || chance.happens(0.3);
+  const hasSevenths = style === 'jazz' || chance.happens(style === 'loop' ? 0.5 : 0.3);
   const hasNinths = hasSevenths && chance.happens(0.4);
   const isArpeggio = !isPowerChord && chance.happens(0.3);
   const stepBeats = chance.pick(isArpeggio ? [0.25, 0.5] : [0.5, 1, 2, 4, 4]);
@@ -103,11 +109,10 @@ function playTune(piece: Piece, instrument: Instrument): void {
 }
 
 function arrangeChanges(style: Style, mode: Mode, barSec: number, seconds: number, chance: Chance) {
-  const progressions = progressionsOf(style, mode);
   const repeats = style === 'loop' || style === 'riff';
-  let bars = chance.pick(progressions);
+  let bars = drawProgression(style, mode, chance);
   while (bars.length * barSec < seconds) {
-    bars = [...bars, ...(repeats ? bars : chance.pick(progressions))];
+    bars = [...bars, ...(repeats ? bars : drawProgression(style, mode, chance))];
   }
   return bars
     .flatMap((chords, bar) =>
@@ -131,20 +136,25 @@ export function composePiece(
   const changes = arrangeChanges(style, key.mode, 4 * beatSec, seconds, chance);
   const piece = { key, style, changes, beatSec, chance };
   const isBand = style === 'song' || style === 'jazz';
-  const parts = isBand ? 'bct' : chance.pick(['b', 'c', 't', 'bc', 'bt', 'ct', 'bct', 'bct']);
+  const parts = chance.pick(isBand ? BAND_PARTS : LOOP_PARTS);
+  const isPure = chance.happens(PURE_TONE_SHARE);
   const instrument = (gain: number, isVoice = false): Instrument =>
-    createInstrument(track, chance, { gain: gain * chance.between(0.4, 1.4), isVoice });
+    createInstrument(track, chance, { gain: gain * chance.between(0.4, 1.4), isVoice, isPure });
   if (parts.includes('b')) playBass(piece, instrument(0.15));
   if (parts.includes('c')) playChords(piece, instrument(0.04));
   if (parts.includes('t')) playTune(piece, instrument(0.08, chance.happens(isBand ? 0.7 : 0.2)));
   return track;
 }
 
-/** One triad, from start to end. */
-export function composeHeldChord(seconds: number, chance: Chance): Float32Array {
+/** One triad from start to end, held or struck over and over. */
+export function composeOneChord(seconds: number, chance: Chance): Float32Array {
   const track = new Float32Array(Math.round(seconds * SAMPLE_RATE));
-  const instrument = createInstrument(track, chance, { gain: 0.1, isHeld: true });
+  const [isHeld, isPure] = [chance.happens(0.5), chance.happens(0.4)];
+  const instrument = createInstrument(track, chance, { gain: 0.1, isHeld, isPure });
   const root = 45 + chance.below(27);
-  for (const interval of [0, chance.pick([3, 4]), 7]) instrument(0, seconds, root + interval);
+  const notes = [root, root + chance.pick([3, 4]), root + 7];
+  const length = isHeld ? seconds : chance.between(0.3, 2.5);
+  for (let at = 0; at < seconds; at += length)
+    for (const note of notes) instrument(at, length, note);
   return track;
 }

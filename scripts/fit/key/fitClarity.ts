@@ -11,7 +11,12 @@ const PIECE_WEIGHT = 0.2;
 const MUSIC_WEIGHT = 2;
 
 /** Logistic regression of music against drums, speech and noise. */
-export function fitClarity({ clips, pieces, heldChords, speechAndNoise }: Material): Float64Array {
+export function fitClarity({
+  clips,
+  pieces,
+  singleChords,
+  speechAndNoise,
+}: Material): Float64Array {
   const label = (hearings: Hearing[], isMusic: boolean, weight = 1) =>
     // A silent excerpt has no signs.
     hearings
@@ -26,7 +31,7 @@ export function fitClarity({ clips, pieces, heldChords, speechAndNoise }: Materi
       label([whole, room, firstTenSeconds, middleTenSeconds], !isDrums(clip)),
     ),
     ...label(pieces, true, PIECE_WEIGHT),
-    ...label(heldChords, true),
+    ...label(singleChords, true),
     ...label(speechAndNoise, false),
   ];
 

@@ -1,6 +1,3 @@
-import type { Key } from '@key-and-tempo/contract';
-
-import type { Chromagram } from '../../../backend/dsp/key/chromagram';
 import {
   correlateWithKeys,
   KEYS,
@@ -8,23 +5,18 @@ import {
   type Profiles,
   standardise,
 } from '../../../backend/dsp/key/correlation';
-import { openingChroma } from '../../../backend/dsp/key/opening';
+import { type Form, openingChroma } from '../../../backend/dsp/key/loops';
 import {
   INPUT_COUNT,
   readInputs,
   weighNote,
   type Weighting,
 } from '../../../backend/dsp/key/weighting';
+import type { Example } from './examples';
 
-export interface Parameters extends Weighting, Profiles {
+export interface Parameters extends Weighting, Record<Form, Profiles> {
   /** The log of the factor that turns correlations into logits. */
   sharpness: Float64Array;
-}
-
-export interface Example {
-  key: Key;
-  chromagram: Chromagram;
-  contexts: Float32Array;
 }
 
 /** Added to the label's probability, so that a wrong label cannot pull the fit far. */
@@ -39,9 +31,14 @@ function throughStandardise(values: Float64Array, unitSlopes: Float64Array): Flo
 }
 
 /** Adds the profiles' gradient of the softmax loss over the 24 keys, and returns the chroma's. */
-function throughProfiles(chroma: Float64Array, key: Key, model: Parameters, gradient: Parameters) {
+function throughProfiles(
+  chroma: Float64Array,
+  { key, form }: Example,
+  model: Parameters,
+  gradient: Parameters,
+) {
   const scale = Math.exp(model.sharpness[0]);
-  const correlations = correlateWithKeys(chroma, model);
+  const correlations = correlateWithKeys(chroma, model[form]);
   const odds = correlations.map((correlation) => Math.exp(scale * correlation));
   const total = odds.reduce((sum, value) => sum + value);
   const label = KEYS.findIndex(({ tonic, mode }) => tonic === key.tonic && mode === key.mode);
@@ -49,7 +46,7 @@ function throughProfiles(chroma: Float64Array, key: Key, model: Parameters, grad
   const unitChroma = standardise(chroma).unit;
   const chromaSlopes = new Float64Array(12);
   MODES.forEach((mode, modeIndex) => {
-    const unitProfile = standardise(model[mode]).unit;
+    const unitProfile = standardise(model[form][mode]).unit;
     const profileSlopes = new Float64Array(12);
     for (let tonic = 0, index = 12 * modeIndex; tonic < 12; tonic++, index++) {
       const slope = scale * trust * (odds[index] / total - Number(index === label));
@@ -59,8 +56,8 @@ function throughProfiles(chroma: Float64Array, key: Key, model: Parameters, grad
         profileSlopes[degree] += slope * unitChroma[(tonic + degree) % 12];
       }
     }
-    throughStandardise(model[mode], profileSlopes).forEach((slope, degree) => {
-      gradient[mode][degree] += slope;
+    throughStandardise(model[form][mode], profileSlopes).forEach((slope, degree) => {
+      gradient[form][mode][degree] += slope;
     });
   });
   return throughStandardise(chroma, chromaSlopes);
@@ -78,15 +75,16 @@ export function createBackpropagation(
     weight: 0.5,
   }));
 
-  return ({ key, chromagram, contexts }) => {
+  return (example) => {
+    const { form, chromagram, contexts } = example;
     const { full } = chromagram;
-    const chroma = openingChroma(chromagram);
+    const chroma = openingChroma(chromagram, form);
     for (let at = 0; at < full.length; at++) {
       readInputs(contexts, at, notes[at].inputs);
       notes[at].weight = weighNote(model, notes[at].inputs, notes[at].activations);
       chroma[at % 12] += full[at] * notes[at].weight;
     }
-    const chromaSlopes = throughProfiles(chroma, key, model, gradient);
+    const chromaSlopes = throughProfiles(chroma, example, model, gradient);
     const { hidden, biases, output } = gradient;
     for (let at = 0; at < full.length; at++) {
       const { inputs, activations, weight } = notes[at];

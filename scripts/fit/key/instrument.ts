@@ -10,13 +10,13 @@ const SINE = Float32Array.from({ length: TABLE_SIZE }, (_, index) =>
   Math.sin((2 * Math.PI * index) / TABLE_SIZE),
 );
 
-/** A random timbre, from near sine to saw or square and from pluck to pad, that adds to `track`. */
+/** A random timbre, from sine to saw or square and from pluck to pad, that adds to `track`. */
 export function createInstrument(
   track: Float32Array,
   chance: Chance,
-  { gain = 1, isVoice = false, isHeld = false } = {},
+  { gain = 1, isVoice = false, isHeld = false, isPure = false } = {},
 ): Instrument {
-  const rollOff = chance.pick([0.6, 1, 1, 1.3, 1.7, 2.2, 3.5]);
+  const rollOff = isPure ? chance.between(3, 12) : chance.pick([0.6, 1, 1, 1.3, 1.7, 2.2, 3.5]);
   const evenShare = chance.happens(0.2) ? 0.1 : 1;
   const amplitudes = Array.from(
     { length: MAX_HARMONICS },
@@ -25,7 +25,7 @@ export function createInstrument(
   const level = gain / Math.hypot(...amplitudes);
   const decay = Math.exp(-(isVoice || isHeld ? 0 : chance.pick([0, 0.5, 1.5, 3, 6])) / SAMPLE_RATE);
   const release = chance.pick([0.02, 0.05, 0.15, 0.4]) * SAMPLE_RATE;
-  const vibratoDepth = chance.between(0, isVoice ? 0.025 : 0.004);
+  const vibratoDepth = isPure ? 0 : chance.between(0, isVoice ? 0.025 : 0.004);
   const detune = isVoice ? 0.25 : chance.between(0, 0.1);
   const tables = new Map<number, Float32Array>();
 

@@ -3,7 +3,7 @@ import { resolve } from 'node:path';
 
 import { format, resolveConfig } from 'prettier';
 
-import { standardise } from '../../../backend/dsp/key/correlation';
+import { type Profiles, standardise } from '../../../backend/dsp/key/correlation';
 import { type KeyModel, readKeyModel, type StoredKeyModel } from '../../../backend/dsp/key/model';
 import { readCorpus } from '../../../bench/corpus';
 import { fitClarity } from './fitClarity';
@@ -24,11 +24,16 @@ function meanProfile(profiles: Float64Array[]): Float64Array {
   );
 }
 
+const meanProfiles = (pairs: Profiles[]): StoredKeyModel['song'] => ({
+  major: rounded(meanProfile(pairs.map(({ major }) => major))),
+  minor: rounded(meanProfile(pairs.map(({ minor }) => minor))),
+});
+
 function fitModel(material: Material): StoredKeyModel {
   const fits = SEEDS.map((seed) => fitWeighting(material, seed));
   return {
-    major: rounded(meanProfile(fits.map(({ major }) => major))),
-    minor: rounded(meanProfile(fits.map(({ minor }) => minor))),
+    song: meanProfiles(fits.map(({ song }) => song)),
+    loop: meanProfiles(fits.map(({ loop }) => loop)),
     clarity: rounded(fitClarity(material)),
     networks: fits.map(({ output, biases, hidden }) => ({
       output: rounded(output),

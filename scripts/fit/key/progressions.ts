@@ -1,5 +1,7 @@
 import type { Mode } from '@key-and-tempo/contract';
 
+import type { Chance } from '../chance';
+
 export type Style = 'loop' | 'riff' | 'song' | 'jazz';
 
 /** Semitones: the root above the tonic, and the chord's tones above its root. */
@@ -58,6 +60,19 @@ const PROGRESSIONS: Record<Style, Record<Mode, string[]>> = {
   },
 };
 
+// Producers also string chords of the key together freely. Each stands as often as it is likely.
+const FREE_CHORDS: Record<Mode, { first: string; later: string }> = {
+  major: {
+    first: 'I I I I I I I I I I I I IV IV IV IV ii ii vi V',
+    later: 'I I I I IV IV IV IV IV V V V V vi vi vi ii ii iii iii',
+  },
+  minor: {
+    first: 'i i i i i i i i i i i i bVI bVI bVI bVI iv iv iv v',
+    later: 'i i i i bVI bVI bVI bVI bVII bVII bVII iv iv iv v v v bIII bIII V',
+  },
+};
+const FREE_LOOP_SHARE = 0.6;
+
 const NUMERALS = ['I', '', 'II', '', 'III', 'IV', '', 'V', '', 'VI', '', 'VII'];
 const MAJOR_SEVENTH_ROOTS = { major: [0, 5], minor: [1, 3, 8] };
 
@@ -69,9 +84,16 @@ function parseChord(symbol: string, mode: Mode): Chord {
   return { root, tones: [0, isMajor ? 4 : 3, suffix === 'o' ? 6 : 7, hasMajorSeventh ? 11 : 10] };
 }
 
-/** Each progression as bars of one or two seventh chords. */
-export function progressionsOf(style: Style, mode: Mode): Chord[][][] {
-  return PROGRESSIONS[style][mode].map((line) =>
-    line.split(' ').map((bar) => bar.split(',').map((symbol) => parseChord(symbol, mode))),
-  );
+function drawFreeBars(mode: Mode, chance: Chance): string[] {
+  const { first, later } = FREE_CHORDS[mode];
+  return [first, later, later, later].map((chords) => chance.pick(chords.split(' ')));
+}
+
+/** A progression as bars of one or two seventh chords. */
+export function drawProgression(style: Style, mode: Mode, chance: Chance): Chord[][] {
+  const bars =
+    style === 'loop' && chance.happens(FREE_LOOP_SHARE)
+      ? drawFreeBars(mode, chance)
+      : chance.pick(PROGRESSIONS[style][mode]).split(' ');
+  return bars.map((bar) => bar.split(',').map((symbol) => parseChord(symbol, mode)));
 }

@@ -32,12 +32,12 @@ export function printReport(clips: HeardClip[], modelFor: (clip: Clip) => KeyMod
   const answer = (version: Version, isWanted: (clip: Clip) => boolean): Answer[] =>
     clips
       .filter(({ clip }) => isWanted(clip))
-      .map(({ clip, [version]: hearing }) => {
+      .map(({ clip, [version]: trial }) => {
         const {
           keyTonic: tonic,
           keyMode: mode,
           keyConfidence,
-        } = decideKey(hearing, modelFor(clip));
+        } = decideKey(trial, trial.isWholeBars, modelFor(clip));
         const key = tonic === null || mode === null ? null : { tonic, mode };
         return { clip, key, isConfident: (keyConfidence ?? 0) >= LOW_CONFIDENCE };
       });
@@ -53,6 +53,7 @@ export function printReport(clips: HeardClip[], modelFor: (clip: Clip) => KeyMod
     ]),
     ['real, confident', real.filter(({ isConfident }) => isConfident)],
     ['real, through a room', answer('room', isReal)],
+    ['real, with reverberation', answer('reverberant', isReal)],
     ['real, first 10 s', answer('firstTenSeconds', isReal)],
     ['real, middle 10 s', answer('middleTenSeconds', isReal)],
     ...kinds.map((kind): [string, Answer[]] => [
