@@ -92,17 +92,17 @@ export function CircleOfFifths(props: CircleOfFifthsProps): ReactElement {
         mode={(tapped?.key ?? musicKey).mode}
         size={size}
       />
-      <View aria-hidden className="absolute inset-0">
-        {CIRCLE_KEYS.map((circleKey, index) => (
-          <SegmentName
-            key={index}
-            circleKey={circleKey}
-            radius={size / 2}
-            tone={toneOf(circleKey.key)}
-          />
-        ))}
-      </View>
       <Deferred>
+        <View aria-hidden className="absolute inset-0">
+          {CIRCLE_KEYS.map((circleKey, index) => (
+            <SegmentName
+              key={index}
+              circleKey={circleKey}
+              radius={size / 2}
+              tone={toneOf(circleKey.key)}
+            />
+          ))}
+        </View>
         {CIRCLE_KEYS.map((circleKey, index) => (
           <SegmentButton
             key={index}
