@@ -14,7 +14,7 @@ export const analysisIdSchema = z.guid().toLowerCase();
 export const sourceTypeSchema = z.enum(['upload', 'record']);
 export const instantSchema = z.iso.datetime({ offset: true });
 
-const pitchClassSchema = z.int().min(0).max(11);
+export const pitchClassSchema = z.int().min(0).max(11);
 const modeSchema = z.enum(['major', 'minor']);
 export const keySchema = z.object({ tonic: pitchClassSchema, mode: modeSchema });
 

@@ -2,4 +2,5 @@ export * from './analysis';
 export * from './audioFile';
 export * from './auth';
 export * from './errors';
+export * from './timeline';
 export * from './title';
