@@ -4,9 +4,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { PromptHost } from '@/components/Prompts';
 import { loadSession } from '@/features/account/sessionStore';
+import { analysisStore } from '@/features/analyses/analysisStore';
 import { clock } from '@/features/core/clock';
 import { watchNetwork } from '@/features/core/network';
-import { analysisStore } from '@/features/history/store/analysisStore';
 import { loadSettings } from '@/features/settings/settingsStore';
 
 import { ChosenTheme } from './ChosenTheme';

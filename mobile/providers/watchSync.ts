@@ -1,9 +1,9 @@
 import { dropRefusedToken, useSession } from '@/features/account/sessionStore';
+import { analysisStore } from '@/features/analyses/analysisStore';
 import { observeApi } from '@/features/core/api/client';
 import { clock } from '@/features/core/clock';
 import { useIsForeground } from '@/features/core/foreground';
 import { useIsOffline } from '@/features/core/network';
-import { analysisStore } from '@/features/history/store/analysisStore';
 import { syncEngine } from '@/features/sync/syncEngine';
 import { needsAudioUpload, needsPush } from '@/features/sync/syncRules';
 

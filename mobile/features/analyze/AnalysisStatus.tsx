@@ -5,12 +5,13 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
+import { useAnalysis } from '@/features/analyses/analysisStore';
+import { isFaultOfFile } from '@/features/analyses/localAnalysis';
+import { useJobs } from '@/features/analyses/pipeline';
 import { useIsOffline } from '@/features/core/network';
-import { useAnalysis } from '@/features/history/store/analysisStore';
 import { useTheme } from '@/theme/ThemeScope';
 
-import { describeFailure, isFaultOfFile } from './failures';
-import { useJobs } from './pipeline';
+import { describeFailure } from './failures';
 
 interface AnalysisStatusProps {
   id: string;

@@ -1,8 +1,7 @@
-import { type Analysis, MIN_DURATION_SEC, refuseFile } from '@key-and-tempo/contract';
+import { MIN_DURATION_SEC, refuseFile } from '@key-and-tempo/contract';
 
-import type { RequestFailureCode } from '@/features/core/api/RequestFailure';
-
-export type FailureCode = RequestFailureCode | 'interrupted' | 'audio_missing' | 'device_full';
+import type { LocalAnalysis } from '@/features/analyses/localAnalysis';
+import type { FailureCode } from '@/features/analyses/localAnalysis';
 
 export interface Failure {
   headline: string;
@@ -54,12 +53,7 @@ const FAILURES: Partial<Record<string, Failure>> = {
   device_full: DEVICE_FULL,
 } satisfies Partial<Record<FailureCode, Failure>>;
 
-/** Whether sending the same file again will most likely end the same way. */
-export function isFaultOfFile(errorCode: string | null): boolean {
-  return ['too_large', 'unsupported_format', 'decode_error', 'too_short'].includes(errorCode ?? '');
-}
-
-export function describeFailure({ errorCode, fileName }: Analysis): Failure {
+export function describeFailure({ errorCode, fileName }: LocalAnalysis): Failure {
   if (errorCode === 'too_large' || errorCode === 'unsupported_format') {
     return refuseFile(errorCode, fileName);
   }

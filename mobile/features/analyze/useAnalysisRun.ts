@@ -1,8 +1,7 @@
 import { router, useNavigation } from 'expo-router';
 import { useState } from 'react';
 
-import { useAnalysis } from '@/features/history/store/analysisStore';
-
+import { useAnalysis } from '@/features/analyses/analysisStore';
 import {
   type AudioInput,
   type Outcome,
@@ -10,7 +9,7 @@ import {
   type Run,
   startAnalysis,
   useJobs,
-} from './pipeline';
+} from '@/features/analyses/pipeline';
 
 export interface AnalysisRun {
   /** The analysis that this screen is waiting on, or that failed. Show it with `AnalysisStatus`. */

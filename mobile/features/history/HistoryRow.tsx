@@ -7,10 +7,10 @@ import { Separator } from '@/components/Group';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { retryAnalysis, useJobs } from '@/features/analyze/pipeline';
+import { deleteAnalysis } from '@/features/analyses/analysisActions';
+import { retryAnalysis, useJobs } from '@/features/analyses/pipeline';
 import { useIsOffline } from '@/features/core/network';
 
-import { deleteAnalysis } from './analysisActions';
 import type { AnalysisItem } from './historyItems';
 import { RowSummary } from './RowSummary';
 import { SwipeToDelete } from './SwipeToDelete';

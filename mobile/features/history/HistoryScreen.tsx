@@ -10,9 +10,9 @@ import { usePagePadding } from '@/components/layout/pageMetrics';
 import { PageTitle } from '@/components/layout/PageTitle';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
+import { countAnalyses } from '@/features/analyses/describeAnalysis';
 import { useTheme } from '@/theme/ThemeScope';
 
-import { countAnalyses } from './describeAnalysis';
 import type { AnalysisItem } from './historyItems';
 import { HistoryRow } from './HistoryRow';
 import { ListKeeper } from './ListKeeper';

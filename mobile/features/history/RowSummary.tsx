@@ -1,22 +1,26 @@
-import type { Analysis } from '@key-and-tempo/contract';
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import {
+  currentBpm,
+  currentKey,
+  describeBpm,
+  describeKey,
+} from '@/features/analyses/describeAnalysis';
+import type { LocalAnalysis } from '@/features/analyses/localAnalysis';
 import { describeFailure } from '@/features/analyze/failures';
 
-import { currentBpm, currentKey, describeBpm, describeKey } from './describeAnalysis';
-
-const WHEREABOUTS: Record<Analysis['syncState'], { icon: IconName; label: string }> = {
+const WHEREABOUTS: Record<LocalAnalysis['syncState'], { icon: IconName; label: string }> = {
   local: { icon: 'device', label: 'On this device' },
   dirty: { icon: 'sync', label: 'Waiting to sync' },
   synced: { icon: 'synced', label: 'Synced' },
 };
 
 interface RowSummaryProps {
-  analysis: Analysis;
+  analysis: LocalAnalysis;
   isWorking: boolean;
 }
 
@@ -48,7 +52,7 @@ export function RowSummary({ analysis, isWorking }: RowSummaryProps): ReactEleme
   );
 }
 
-function Findings({ analysis }: { analysis: Analysis }): ReactElement {
+function Findings({ analysis }: { analysis: LocalAnalysis }): ReactElement {
   const { keyOverride, bpmOverride } = analysis;
   const corrected = keyOverride ? (bpmOverride ? 'Key and tempo' : 'Key') : bpmOverride && 'Tempo';
   return (

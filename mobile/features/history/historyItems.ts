@@ -1,10 +1,11 @@
-import type { Analysis } from '@key-and-tempo/contract';
 import { format } from 'date-fns/format';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { subDays } from 'date-fns/subDays';
 
+import type { LocalAnalysis } from '@/features/analyses/localAnalysis';
+
 export interface AnalysisItem {
-  analysis: Analysis;
+  analysis: LocalAnalysis;
   /** Set on the first row of each group. */
   heading: string | null;
   isLast: boolean;
@@ -30,7 +31,7 @@ function periodOf(time: number, today: number): Period {
 }
 
 /** Newest first by creation, so that renaming does not reorder. `today` is the last midnight. */
-export function historyItems(analyses: Analysis[], today: number): AnalysisItem[] {
+export function historyItems(analyses: LocalAnalysis[], today: number): AnalysisItem[] {
   const dated = analyses
     .map((analysis) => ({ analysis, time: Date.parse(analysis.createdAt) }))
     .sort((a, b) => b.time - a.time || (a.analysis.id < b.analysis.id ? 1 : -1));

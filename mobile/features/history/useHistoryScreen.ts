@@ -3,12 +3,12 @@ import { useMemo, useState, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import { useSession } from '@/features/account/sessionStore';
+import { useVisibleAnalyses } from '@/features/analyses/analysisStore';
 import { useIsForeground } from '@/features/core/foreground';
 import { useIsOffline } from '@/features/core/network';
 import { syncEngine, useHasSyncFailed } from '@/features/sync/syncEngine';
 
 import { type AnalysisItem, historyItems } from './historyItems';
-import { useVisibleAnalyses } from './store/analysisStore';
 
 interface HistoryScreenState {
   items: AnalysisItem[];

@@ -1,7 +1,7 @@
-import type { Analysis } from '@key-and-tempo/contract';
 import { type ReactElement, useMemo } from 'react';
 
 import { useSession } from '@/features/account/sessionStore';
+import type { LocalAnalysis } from '@/features/analyses/localAnalysis';
 import { openRemoteAudio } from '@/features/core/api/remoteAudio';
 import { openAudio } from '@/features/core/files/audioFiles';
 import { useIsOffline } from '@/features/core/network';
@@ -10,7 +10,7 @@ import { Player, PlayerMessage } from './Player';
 import type { AudioOpener } from './useOpenAudio';
 
 /** Plays the audio on this device, or else the account's copy, or says why it cannot. */
-export function AnalysisPlayer({ analysis }: { analysis: Analysis }): ReactElement {
+export function AnalysisPlayer({ analysis }: { analysis: LocalAnalysis }): ReactElement {
   const { id, ownerId, localAudioPath, remoteAudioPath, format, durationSec } = analysis;
   const isOffline = useIsOffline();
   const token = useSession(({ session }) => (session?.userId === ownerId ? session.idToken : null));

@@ -1,6 +1,6 @@
 import { format } from 'date-fns';
 
-import type { AudioInput } from '@/features/analyze/pipeline';
+import type { AudioInput } from '@/features/analyses/pipeline';
 import { audioSize } from '@/features/core/files/audioFiles';
 
 import type { Draft } from './storedDraft';

@@ -1,8 +1,8 @@
 import { create } from 'zustand';
 
+import { analysisStore } from '@/features/analyses/analysisStore';
 import { audioSize, removeAudio } from '@/features/core/files/audioFiles';
 import { createSerialQueue } from '@/features/core/serialQueue';
-import { analysisStore } from '@/features/history/store/analysisStore';
 
 import { salvageAudio } from './recorder/deviceRecorder';
 import type { Measurement } from './recorder/types';

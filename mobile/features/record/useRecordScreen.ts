@@ -2,6 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 
 import { confirmRemoval } from '@/components/Prompts';
+import { useAnalysis } from '@/features/analyses/analysisStore';
 import { DEVICE_FULL } from '@/features/analyze/failures';
 import { type AnalysisRun, useAnalysisRun } from '@/features/analyze/useAnalysisRun';
 import { useIsForeground } from '@/features/core/foreground';
@@ -10,7 +11,6 @@ import { watchForPermission } from '@/features/core/microphone/permission';
 import type { MicrophoneProblem } from '@/features/core/microphone/problem';
 import { useIsOffline } from '@/features/core/network';
 import { useScreenAwake } from '@/features/core/useScreenAwake';
-import { useAnalysis } from '@/features/history/store/analysisStore';
 
 import { draftAsInput, draftTitle } from './describeDraft';
 import { lendDraft, useDrafts } from './draftStore';

@@ -1,8 +1,8 @@
-import type { Analysis } from '@key-and-tempo/contract';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { currentKey } from '@/features/history/describeAnalysis';
+import { currentKey } from '@/features/analyses/describeAnalysis';
+import type { LocalAnalysis } from '@/features/analyses/localAnalysis';
 
 import { KeyPickerSheet } from './corrections/KeyPickerSheet';
 import { RenameDialog } from './corrections/RenameDialog';
@@ -13,7 +13,10 @@ import type { ViewStore } from './viewStore';
 const EDITORS = { title: RenameDialog, key: KeyPickerSheet, tempo: TempoSheet };
 
 /** The open sheet or dialog. It sits outside the layout, so that rotating leaves it open. */
-export function ResultOverlay(props: { analysis: Analysis; view: ViewStore }): ReactElement | null {
+export function ResultOverlay(props: {
+  analysis: LocalAnalysis;
+  view: ViewStore;
+}): ReactElement | null {
   const { analysis, view } = props;
   const overlay = useStore(view, (state) => state.overlay);
   const key = currentKey(analysis);

@@ -6,8 +6,8 @@ import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { HeaderButtons } from '@/components/layout/HeaderButtons';
 import { Page } from '@/components/layout/Page';
+import { retryAnalysis } from '@/features/analyses/pipeline';
 import { AnalysisStatus } from '@/features/analyze/AnalysisStatus';
-import { retryAnalysis } from '@/features/analyze/pipeline';
 import { AnalysisPlayer } from '@/features/player/AnalysisPlayer';
 
 import { ResultPanels } from './panels/ResultPanels';

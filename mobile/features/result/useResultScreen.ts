@@ -1,10 +1,10 @@
-import type { Analysis } from '@key-and-tempo/contract';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { leavePage } from '@/components/layout/HeaderButtons';
-import { deleteAnalysis } from '@/features/history/analysisActions';
-import { useAnalysis } from '@/features/history/store/analysisStore';
+import { deleteAnalysis } from '@/features/analyses/analysisActions';
+import { useAnalysis } from '@/features/analyses/analysisStore';
+import type { LocalAnalysis } from '@/features/analyses/localAnalysis';
 import { useTextScale } from '@/theme/useTextScale';
 
 import { createViewStore, type Editor, type ViewStore } from './viewStore';
@@ -13,7 +13,7 @@ import { createViewStore, type Editor, type ViewStore } from './viewStore';
 const TWO_COLUMNS_FROM = 700;
 
 interface ResultScreenState {
-  analysis: Analysis | undefined;
+  analysis: LocalAnalysis | undefined;
   hasTwoColumns: boolean;
   view: ViewStore;
   edit: (editor: Editor) => void;

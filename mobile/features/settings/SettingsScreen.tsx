@@ -7,7 +7,7 @@ import { Page } from '@/components/layout/Page';
 import { tellUser } from '@/components/Prompts';
 import { Row } from '@/components/Row';
 import { Selector } from '@/components/Selector';
-import { SAVE_FAILED } from '@/features/history/analysisActions';
+import { SAVE_FAILED } from '@/features/analyses/analysisActions';
 
 import { AccountGroup } from './AccountGroup';
 import { setTheme, type ThemeChoice, useSettings } from './settingsStore';

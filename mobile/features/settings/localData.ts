@@ -1,7 +1,7 @@
 import type { Analysis } from '@key-and-tempo/contract';
 
+import { countAnalyses } from '@/features/analyses/describeAnalysis';
 import { formatCount } from '@/features/core/formatCount';
-import { countAnalyses } from '@/features/history/describeAnalysis';
 
 /** What stays of a row once all that the server also has is gone. */
 export function withoutCache(row: Analysis): Analysis | null {

@@ -1,8 +1,8 @@
 import { confirmRemoval, tellUser } from '@/components/Prompts';
 import { useSession, viewerId } from '@/features/account/sessionStore';
-import { countAnalyses } from '@/features/history/describeAnalysis';
-import { analysisStore } from '@/features/history/store/analysisStore';
-import { visibleAnalyses } from '@/features/history/store/visibility';
+import { analysisStore } from '@/features/analyses/analysisStore';
+import { countAnalyses } from '@/features/analyses/describeAnalysis';
+import { visibleAnalyses } from '@/features/analyses/visibility';
 import { useDrafts } from '@/features/record/draftStore';
 import { syncEngine } from '@/features/sync/syncEngine';
 

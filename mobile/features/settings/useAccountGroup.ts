@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useSession } from '@/features/account/sessionStore';
+import { analysisStore } from '@/features/analyses/analysisStore';
+import type { Row } from '@/features/analyses/storedRow';
 import { formatCount } from '@/features/core/formatCount';
 import { useIsOffline } from '@/features/core/network';
-import { analysisStore } from '@/features/history/store/analysisStore';
-import type { Row } from '@/features/history/store/storedRow';
 import { useHasSyncFailed } from '@/features/sync/syncEngine';
 import { needsAudioUpload, needsPush, rowsOf } from '@/features/sync/syncRules';
 

@@ -1,8 +1,8 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
 
+import { analysisStore, useVisibleAnalyses } from '@/features/analyses/analysisStore';
 import { storedAudioBytes } from '@/features/core/files/storedBytes';
-import { analysisStore, useVisibleAnalyses } from '@/features/history/store/analysisStore';
 import { useDrafts } from '@/features/record/draftStore';
 
 import { describeOnlyHere, formatBytes } from './localData';

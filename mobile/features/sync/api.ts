@@ -1,7 +1,7 @@
 import { serverRecordSchema } from '@key-and-tempo/contract';
 import { z } from 'zod';
 
-import { postAnalysis } from '@/features/analyze/api';
+import { postAnalysis } from '@/features/analyses/api';
 import { requestJson } from '@/features/core/api/client';
 
 import type { SyncServer } from './syncContext';

@@ -1,7 +1,7 @@
 import type { Analysis } from '@key-and-tempo/contract';
 import { z } from 'zod';
 
-import { isFaultOfFile } from '@/features/analyze/failures';
+import { isFaultOfFile } from '@/features/analyses/localAnalysis';
 import { RequestFailure, type RequestFailureCode } from '@/features/core/api/RequestFailure';
 import { storedValue } from '@/features/core/storedValue';
 

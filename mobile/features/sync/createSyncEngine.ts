@@ -1,8 +1,8 @@
 import type { Analysis, Session } from '@key-and-tempo/contract';
 import { createStore, type StoreApi } from 'zustand';
 
+import type { RowChange } from '@/features/analyses/createAnalysisStore';
 import { createSerialQueue } from '@/features/core/serialQueue';
-import type { RowChange } from '@/features/history/store/createAnalysisStore';
 
 import { createAudioQueue } from './audioQueue';
 import { lastSyncAt, type SyncDevice } from './syncContext';

@@ -1,8 +1,8 @@
 import { type Analysis, instantSchema, type ServerRecord } from '@key-and-tempo/contract';
 
+import type { AnalysisStore } from '@/features/analyses/createAnalysisStore';
 import { RequestFailure } from '@/features/core/api/RequestFailure';
 import { type StoredValue, storedValue, type ValueStorage } from '@/features/core/storedValue';
-import type { AnalysisStore } from '@/features/history/store/createAnalysisStore';
 
 export interface Caller {
   token: string;

@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useStore } from 'zustand';
 
+import { analysisStore } from '@/features/analyses/analysisStore';
 import { clock } from '@/features/core/clock';
 import { audioSize } from '@/features/core/files/audioFiles';
-import { analysisStore } from '@/features/history/store/analysisStore';
 
 import { syncServer } from './api';
 import { createSyncEngine } from './createSyncEngine';

@@ -1,8 +1,8 @@
 import type { ServerRecord } from '@key-and-tempo/contract';
 
+import type { Row } from '@/features/analyses/storedRow';
 import { hasErrorCode } from '@/features/core/api/RequestFailure';
 import { inBatches } from '@/features/core/inBatches';
-import type { Row } from '@/features/history/store/storedRow';
 
 import { lastSyncAt, storeAnswers, type SyncContext } from './syncContext';
 import { afterAnswer, afterPull, claimGuestRows, needsPush, rowsOf } from './syncRules';

@@ -1,8 +1,8 @@
 import type { Analysis, ServerRecord } from '@key-and-tempo/contract';
 
-import type { RowChange } from '@/features/history/store/createAnalysisStore';
-import { adoptRecord, hasSeen, mergeRecord } from '@/features/history/store/mergeRecord';
-import type { Row, Rows } from '@/features/history/store/storedRow';
+import type { RowChange } from '@/features/analyses/createAnalysisStore';
+import { adoptRecord, hasSeen, mergeRecord } from '@/features/analyses/mergeRecord';
+import type { Row, Rows } from '@/features/analyses/storedRow';
 
 /** Only finished rows and deletions sync. */
 export function needsPush(row: Row): boolean {

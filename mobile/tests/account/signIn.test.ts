@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent } from '@testing-library/react-native';
 
 import { dropRefusedToken, useSession } from '@/features/account/sessionStore';
-import { analysisStore } from '@/features/history/store/analysisStore';
+import { analysisStore } from '@/features/analyses/analysisStore';
 
 import { setConnected } from '../support/fakeNetwork';
 import { keychain } from '../support/fakeSecureStore';

@@ -2,7 +2,7 @@ import { MAX_FILE_BYTES } from '@key-and-tempo/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act } from '@testing-library/react-native';
 
-import { analysisStore } from '@/features/history/store/analysisStore';
+import { analysisStore } from '@/features/analyses/analysisStore';
 
 import { disk } from '../support/fakeFileSystem';
 import { setConnected } from '../support/fakeNetwork';

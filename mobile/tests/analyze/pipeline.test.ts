@@ -1,6 +1,6 @@
 import { useSession } from '@/features/account/sessionStore';
-import { startAnalysis } from '@/features/analyze/pipeline';
-import { analysisStore } from '@/features/history/store/analysisStore';
+import { analysisStore } from '@/features/analyses/analysisStore';
+import { startAnalysis } from '@/features/analyses/pipeline';
 
 import { disk } from '../support/fakeFileSystem';
 import { standInServer } from '../support/standInServer';

@@ -1,9 +1,9 @@
 import { act, fireEvent } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
+import { analysisStore } from '@/features/analyses/analysisStore';
 import { useIsForeground } from '@/features/core/foreground';
 import { historyItems } from '@/features/history/historyItems';
-import { analysisStore } from '@/features/history/store/analysisStore';
 
 import { disk } from '../support/fakeFileSystem';
 import { setConnected } from '../support/fakeNetwork';

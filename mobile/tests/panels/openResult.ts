@@ -1,4 +1,4 @@
-import { analysisStore } from '@/features/history/store/analysisStore';
+import { analysisStore } from '@/features/analyses/analysisStore';
 
 import { renderApp } from '../support/renderApp';
 import { sampleAnalysis } from '../support/sampleAnalysis';

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act } from '@testing-library/react-native';
 
-import { analysisStore } from '@/features/history/store/analysisStore';
+import { analysisStore } from '@/features/analyses/analysisStore';
 import { useDrafts } from '@/features/record/draftStore';
 
 import { playableSec, recorders } from '../support/fakeAudioRecorder';

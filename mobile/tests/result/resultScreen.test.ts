@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent } from '@testing-library/react-native';
 
-import { analysisStore } from '@/features/history/store/analysisStore';
+import { analysisStore } from '@/features/analyses/analysisStore';
 
 import { setAudioModeAsync } from '../support/fakeAudio';
 import { players } from '../support/fakeAudioPlayer';

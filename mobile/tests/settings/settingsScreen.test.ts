@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act } from '@testing-library/react-native';
 import { Appearance } from 'react-native';
 
-import { analysisStore } from '@/features/history/store/analysisStore';
+import { analysisStore } from '@/features/analyses/analysisStore';
 import { storeTake } from '@/features/record/storedDraft';
 import { useSettings } from '@/features/settings/settingsStore';
 

@@ -2,7 +2,7 @@ import type { Analysis } from '@key-and-tempo/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
-import { encodeRow, ROW_KEY_PREFIX } from '@/features/history/store/storedRow';
+import { encodeRow, ROW_KEY_PREFIX } from '@/features/analyses/storedRow';
 
 /** Starts the whole app at a route, on fake timers, with these analyses already on the device. */
 export async function renderApp(initialUrl = '/', stored: Analysis[] = []) {

@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
+import { createAnalysisStore } from '@/features/analyses/createAnalysisStore';
 import { createClock } from '@/features/core/createClock';
-import { createAnalysisStore } from '@/features/history/store/createAnalysisStore';
 import { createSyncEngine } from '@/features/sync/createSyncEngine';
 
 import { sampleAnalysis } from '../support/sampleAnalysis';

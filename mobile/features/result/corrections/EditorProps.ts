@@ -1,6 +1,6 @@
-import type { Analysis } from '@key-and-tempo/contract';
+import type { LocalAnalysis } from '@/features/analyses/localAnalysis';
 
 export interface EditorProps {
-  analysis: Analysis;
+  analysis: LocalAnalysis;
   onClose: () => void;
 }

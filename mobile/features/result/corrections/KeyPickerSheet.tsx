@@ -4,9 +4,9 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
+import { saveEdit } from '@/features/analyses/analysisActions';
+import { currentKey, detectedKey } from '@/features/analyses/describeAnalysis';
 import { SOUND_FAILED, useChordSound } from '@/features/chordSound/useChordSound';
-import { saveEdit } from '@/features/history/analysisActions';
-import { currentKey, detectedKey } from '@/features/history/describeAnalysis';
 import { isSameKey, keyName, spoken } from '@/features/theory/keys';
 
 import type { EditorProps } from './EditorProps';

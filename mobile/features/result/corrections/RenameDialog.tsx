@@ -4,8 +4,8 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { TextField } from '@/components/TextField';
-import { SAVE_FAILED } from '@/features/history/analysisActions';
-import { analysisStore } from '@/features/history/store/analysisStore';
+import { SAVE_FAILED } from '@/features/analyses/analysisActions';
+import { analysisStore } from '@/features/analyses/analysisStore';
 
 import type { EditorProps } from './EditorProps';
 

@@ -7,7 +7,7 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { Touchable } from '@/components/Touchable';
-import { describeBpm } from '@/features/history/describeAnalysis';
+import { describeBpm } from '@/features/analyses/describeAnalysis';
 
 import type { EditorProps } from './EditorProps';
 import { useTempoDraft } from './useTempoDraft';

@@ -1,8 +1,8 @@
-import type { Analysis } from '@key-and-tempo/contract';
 import { useRef, useState } from 'react';
 
-import { saveEdit } from '@/features/history/analysisActions';
-import { currentBpm } from '@/features/history/describeAnalysis';
+import { saveEdit } from '@/features/analyses/analysisActions';
+import { currentBpm } from '@/features/analyses/describeAnalysis';
+import type { LocalAnalysis } from '@/features/analyses/localAnalysis';
 
 import { addTap, parseBpm, tappedBpm } from './tempoInput';
 
@@ -17,7 +17,7 @@ interface TempoDraft {
   save: () => boolean;
 }
 
-export function useTempoDraft(analysis: Analysis): TempoDraft {
+export function useTempoDraft(analysis: LocalAnalysis): TempoDraft {
   const [text, setText] = useState(currentBpm(analysis)?.toFixed(1) ?? '');
   const [error, setError] = useState<string | null>(null);
   const taps = useRef<number[]>([]);

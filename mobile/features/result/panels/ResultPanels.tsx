@@ -1,4 +1,3 @@
-import type { Analysis } from '@key-and-tempo/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -7,7 +6,8 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { Selector } from '@/components/Selector';
-import { currentKey } from '@/features/history/describeAnalysis';
+import { currentKey } from '@/features/analyses/describeAnalysis';
+import type { LocalAnalysis } from '@/features/analyses/localAnalysis';
 
 import { useMeasuredWidth } from '../useMeasuredWidth';
 import type { PanelName, ViewStore } from '../viewStore';
@@ -16,7 +16,7 @@ import { ChordGrid } from './chords/ChordGrid';
 import { CirclePanel } from './circle/CirclePanel';
 
 interface ResultPanelsProps {
-  analysis: Analysis;
+  analysis: LocalAnalysis;
   view: ViewStore;
 }
 

@@ -1,12 +1,12 @@
-import type { Analysis } from '@key-and-tempo/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
-import { currentKey } from '@/features/history/describeAnalysis';
+import { currentKey } from '@/features/analyses/describeAnalysis';
+import type { LocalAnalysis } from '@/features/analyses/localAnalysis';
 import { noteName, spoken } from '@/features/theory/keys';
 
-export function DominantNotes({ analysis }: { analysis: Analysis }): ReactElement {
+export function DominantNotes({ analysis }: { analysis: LocalAnalysis }): ReactElement {
   const key = currentKey(analysis);
   const names = analysis.dominantNotes.map(({ pitchClass }) => noteName(pitchClass, key));
   return (

@@ -1,12 +1,13 @@
-import { type Analysis, MAX_ANALYZED_SEC } from '@key-and-tempo/contract';
+import { MAX_ANALYZED_SEC } from '@key-and-tempo/contract';
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
+import type { LocalAnalysis } from '@/features/analyses/localAnalysis';
 import { formatDuration } from '@/features/core/formatDuration';
 
-export function ResultHeading({ analysis }: { analysis: Analysis }): ReactElement {
+export function ResultHeading({ analysis }: { analysis: LocalAnalysis }): ReactElement {
   const { title, sourceType, durationSec, analyzedSec, createdAt } = analysis;
   const facts = [
     sourceType === 'record' ? 'Recording' : analysis.format.toUpperCase(),

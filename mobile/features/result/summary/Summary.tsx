@@ -1,4 +1,3 @@
-import type { Analysis } from '@key-and-tempo/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -7,14 +6,15 @@ import { Chip } from '@/components/Chip';
 import { Separator } from '@/components/Group';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { saveEdit } from '@/features/history/analysisActions';
+import { saveEdit } from '@/features/analyses/analysisActions';
 import {
   currentBpm,
   currentKey,
   describeBpm,
   describeKey,
   detectedKey,
-} from '@/features/history/describeAnalysis';
+} from '@/features/analyses/describeAnalysis';
+import type { LocalAnalysis } from '@/features/analyses/localAnalysis';
 import { keyName, spoken, wheelCode } from '@/features/theory/keys';
 
 import { DominantNotes } from './DominantNotes';
@@ -22,7 +22,7 @@ import { Finding } from './Finding';
 import { describeTuning, keyNote, USER_SET } from './summaryText';
 
 interface SummaryProps {
-  analysis: Analysis;
+  analysis: LocalAnalysis;
   onEditKey: () => void;
   onEditTempo: () => void;
 }

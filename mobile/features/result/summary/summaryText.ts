@@ -1,5 +1,6 @@
-import { type Analysis, LOW_CONFIDENCE } from '@key-and-tempo/contract';
+import { LOW_CONFIDENCE } from '@key-and-tempo/contract';
 
+import type { LocalAnalysis } from '@/features/analyses/localAnalysis';
 import type { Tone } from '@/theme/tones';
 
 export const USER_SET = { text: 'Set by you', tone: 'gold' } as const;
@@ -9,7 +10,7 @@ const NOTABLE_CENTS = 10;
 export function keyNote({
   keyOverride,
   keyConfidence,
-}: Analysis): { text: string; tone: Tone } | null {
+}: LocalAnalysis): { text: string; tone: Tone } | null {
   if (keyOverride) return USER_SET;
   if (keyConfidence === null) return null;
   if (keyConfidence < LOW_CONFIDENCE) return { text: 'Low confidence', tone: 'caution' };

@@ -1,15 +1,16 @@
-import type { Analysis, Key } from '@key-and-tempo/contract';
+import type { Key } from '@key-and-tempo/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Group } from '@/components/Group';
 import { Text } from '@/components/Text';
+import type { LocalAnalysis } from '@/features/analyses/localAnalysis';
 import { type CapoPosition, capoPositions, transposeKey } from '@/features/theory/capo';
 import { spoken } from '@/features/theory/keys';
 
 import { Transposer } from './Transposer';
 
-export function CapoPanel(props: { analysis: Analysis; musicKey: Key }): ReactElement {
+export function CapoPanel(props: { analysis: LocalAnalysis; musicKey: Key }): ReactElement {
   const { analysis, musicKey } = props;
   const transposed = transposeKey(musicKey, analysis.transposeSemitones);
   return (

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
-import { saveEdit } from '@/features/history/analysisActions';
+import { saveEdit } from '@/features/analyses/analysisActions';
 import { clampTranspose } from '@/features/theory/capo';
 import { keyName, spoken } from '@/features/theory/keys';
 

@@ -1,6 +1,6 @@
 import { type Analysis, findingsSchema } from '@key-and-tempo/contract';
 
-import { hasSeen, mergeRecord } from '@/features/history/store/mergeRecord';
+import { hasSeen, mergeRecord } from './mergeRecord';
 
 export type AudioDetails = Pick<
   Analysis,

@@ -2,9 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as fc from 'fast-check';
 
 import { loadSession, useSession } from '@/features/account/sessionStore';
+import { analysisStore } from '@/features/analyses/analysisStore';
+import { decodeRow, encodeRow } from '@/features/analyses/storedRow';
 import { clock } from '@/features/core/clock';
-import { analysisStore } from '@/features/history/store/analysisStore';
-import { decodeRow, encodeRow } from '@/features/history/store/storedRow';
 import { loadSettings, useSettings } from '@/features/settings/settingsStore';
 import { lastSyncAt } from '@/features/sync/syncContext';
 

@@ -2,8 +2,8 @@ import type { Analysis } from '@key-and-tempo/contract';
 
 import { confirmRemoval, tellUser } from '@/components/Prompts';
 
-import { analysisStore } from './store/analysisStore';
-import type { EditRequest } from './store/createAnalysisStore';
+import { analysisStore } from './analysisStore';
+import type { EditRequest } from './createAnalysisStore';
 
 export const SAVE_FAILED = 'This device could not store the change. Free some space and try again.';
 

@@ -6,11 +6,11 @@ import { RequestFailure, hasErrorCode } from '@/features/core/api/RequestFailure
 import { clock } from '@/features/core/clock';
 import { audioSize, removeAudio } from '@/features/core/files/audioFiles';
 import { newId } from '@/features/core/newId';
-import { analysisStore } from '@/features/history/store/analysisStore';
 
-import { adoptAnswer, type AudioDetails, pendingAnalysis } from './analysisRow';
+import { analysisStore } from './analysisStore';
 import { postAnalysis } from './api';
-import type { FailureCode } from './failures';
+import type { FailureCode } from './localAnalysis';
+import { adoptAnswer, type AudioDetails, pendingAnalysis } from './newAnalysis';
 
 export interface AudioInput {
   details: AudioDetails;
