@@ -1,6 +1,14 @@
 export const AUDIO_FORMATS = ['mp3', 'wav', 'flac', 'ogg', 'm4a'] as const;
 export type AudioFormat = (typeof AUDIO_FORMATS)[number];
 
+/** Recorders and shops also save the five formats under these names. */
+const OTHER_EXTENSIONS = { wave: 'wav', oga: 'ogg', opus: 'ogg', m4b: 'm4a', mp4: 'm4a' } as const;
+
+export const FORMAT_BY_EXTENSION: ReadonlyMap<string, AudioFormat> = new Map([
+  ...AUDIO_FORMATS.map((format) => [format, format] as const),
+  ...Object.entries(OTHER_EXTENSIONS),
+]);
+
 export const MIME_TYPE_BY_FORMAT: Record<AudioFormat, string> = {
   mp3: 'audio/mpeg',
   wav: 'audio/wav',
@@ -11,7 +19,7 @@ export const MIME_TYPE_BY_FORMAT: Record<AudioFormat, string> = {
 
 export const MAX_FILE_BYTES = 200 * 1024 ** 2;
 export const MIN_DURATION_SEC = 5;
-/** Longer audio is analysed in evenly spread excerpts that add up to this. */
+/** Longer audio is analyzed in evenly spread excerpts that add up to this. */
 export const MAX_ANALYZED_SEC = 20 * 60;
 export const ACCEPTED_FORMATS = 'MP3, WAV, FLAC, OGG or M4A';
 export const ACCEPTED_SIZE = 'up to 200 MB';
@@ -48,8 +56,8 @@ export function refuseFile(errorCode: FileRefusal['errorCode'], name: string): F
 
 /** An unknown size or MIME type passes: the server sees the real bytes. */
 export function checkAudioFile({ name, sizeBytes, mimeType }: FileFacts): FileCheck {
-  const lowerCaseName = name.trimEnd().toLowerCase();
-  const format = AUDIO_FORMATS.find((extension) => lowerCaseName.endsWith(`.${extension}`));
+  const extension = /\.(\w+)\s*$/.exec(name)?.[1] ?? '';
+  const format = FORMAT_BY_EXTENSION.get(extension.toLowerCase());
   if (!format || PLAINLY_NOT_AUDIO.test(mimeType ?? '')) {
     return { ok: false, ...refuseFile('unsupported_format', name) };
   }

@@ -25,6 +25,16 @@ test('the last extension decides, in any letter case and after any name', () => 
   }
 });
 
+test('the five formats pass under their other names, and no other format does', () => {
+  const formats = { opus: 'ogg', OGA: 'ogg', m4b: 'm4a', Mp4: 'm4a', wave: 'wav' };
+  for (const [extension, format] of Object.entries(formats)) {
+    assert.deepEqual(checkAudioFile({ name: `PTT-WA0003.${extension}` }), { ok: true, format });
+  }
+  for (const extension of ['aiff', 'aac', 'webm', 'ts', 'w64', 'mov', 'm3u8', 'constructor']) {
+    assert.equal(refusalOf({ name: `song.${extension}` }), 'unsupported_format');
+  }
+});
+
 test('200 × 1024² bytes and an unknown size pass, and one byte more does not', () => {
   assert.equal(MAX_FILE_BYTES, 209_715_200);
   for (const sizeBytes of [MAX_FILE_BYTES, 0, null, undefined]) {
