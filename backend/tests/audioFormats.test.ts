@@ -58,7 +58,7 @@ test('a 2 MB ID3 tag in front of the audio is skipped', async () => {
   await assertHeard(Buffer.concat([tag, FLAC]), 'song.flac');
 });
 
-test('a download cut off halfway is analysed as far as it goes', async () => {
+test('a download cut off halfway is analyzed as far as it goes', async () => {
   for (const [name, file] of Object.entries({ 'a.mp3': MP3, 'a.flac': FLAC })) {
     const { body } = await guest.upload(firstHalf(file), { name });
     assert.ok(Math.abs(body.durationSec - SECONDS / 2) < 0.5, `${name}: ${body.durationSec} s`);

@@ -32,17 +32,17 @@ const wav = (data: Buffer) => Buffer.concat([wavHeader(data.length, sampleRate),
 async function assertExcerpted(content: Buffer, name: string, pieces: number) {
   const { body } = await guest.upload(content, { name });
   assert.ok(Math.abs(body.durationSec / (pieces * PIECE_SEC) - 1) < 0.005, `${body.durationSec} s`);
-  assert.ok(Math.abs(body.analyzedSec! - MAX_ANALYZED_SEC) < 30, `${body.analyzedSec} s analysed`);
+  assert.ok(Math.abs(body.analyzedSec! - MAX_ANALYZED_SEC) < 30, `${body.analyzedSec} s analyzed`);
   assert.deepEqual([body.keyTonic, body.keyMode], [2, 'major']);
 }
 
-test('exactly 20 minutes is analysed whole', async () => {
+test('exactly 20 minutes is analyzed whole', async () => {
   const data = Buffer.alloc(MAX_ANALYZED_SEC * sampleRate * 2, pcm(SONG));
   const { body } = await guest.upload(wav(data), { name: 'set.wav' });
   assert.deepEqual([body.durationSec, body.analyzedSec], [MAX_ANALYZED_SEC, MAX_ANALYZED_SEC]);
 });
 
-test('longer audio is analysed in excerpts from start to end', () =>
+test('longer audio is analyzed in excerpts from start to end', () =>
   assertExcerpted(wav(lateSong(pcm(SILENCE), pcm(SONG), 25)), 'set.wav', 25));
 
 test('a long MP3 is measured by its packets, since its first frames mislead', () => {
@@ -54,13 +54,13 @@ test('a long MP3 is measured by its packets, since its first frames mislead', ()
   return assertExcerpted(lateSong(mp3(SILENCE, '16k'), mp3(SONG, '32k'), 100), 'set.mp3', 100);
 });
 
-test('chained Ogg, which cannot be sought in, still has 20 minutes analysed', async () => {
+test('chained Ogg, which cannot be sought in, still has 20 minutes analyzed', async () => {
   const path = writeAudioFile(join(tempFolder(), 'link.ogg'), SONG, { sampleRate });
   const content = Buffer.concat(Array(25).fill(readFileSync(path)));
   await assertExcerpted(content, 'radio.ogg', 25);
 });
 
-test('a cut-off file whose header claims over 20 minutes is analysed whole', async () => {
+test('a cut-off file whose header claims over 20 minutes is analyzed whole', async () => {
   const outputArgs = ['-af', `apad=whole_dur=${2 * MAX_ANALYZED_SEC}`];
   const path = writeAudioFile(join(tempFolder(), 'set.flac'), SONG, { sampleRate, outputArgs });
   const { body } = await guest.upload(readFileSync(path).subarray(0, 200_000), { name: 'a.flac' });

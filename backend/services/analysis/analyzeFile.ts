@@ -1,7 +1,13 @@
-import { type Findings, MAX_ANALYZED_SEC, MIN_DURATION_SEC } from '@key-and-tempo/contract';
-
-import { createAnalyser } from '../../dsp/analyser';
 import {
+  type Findings,
+  MAX_ANALYZED_SEC,
+  MIN_DURATION_SEC,
+  type Timeline,
+} from '@key-and-tempo/contract';
+
+import type { Analyzer } from '../../dsp/analyzer';
+import {
+  DECODE_ARGS,
   type Header,
   loggedErrors,
   readHeader,
@@ -9,13 +15,14 @@ import {
   secondsIn,
   stereoBlocks,
 } from './decoder';
-import { analyseExcerpts } from './excerpts';
-import type { FfmpegRun } from './ffmpeg';
-import type { StandbyDecoder } from './standbyDecoder';
+import { analyzeExcerpts } from './excerpts';
+import { type FfmpegRun, runFfmpeg } from './ffmpeg';
 
 export interface Measurement extends Findings {
   durationSec: number;
   analyzedSec: number;
+  /** Null for audio that was analyzed in excerpts. */
+  timeline: Timeline | null;
 }
 
 export type Outcome = Measurement | 'decode_error' | 'too_short';
@@ -41,12 +48,15 @@ async function scoped<Result>(
 }
 
 /** Gives up, and resolves to the header, once the audio proves too long or its header says so. */
-async function analyseWhole(run: FfmpegRun, trustHeader: boolean): Promise<Outcome | Header> {
-  const analyser = createAnalyser();
+async function analyzeWhole(
+  run: FfmpegRun,
+  analyzer: Analyzer,
+  trustHeader: boolean,
+): Promise<Outcome | Header> {
   let header: Header | undefined;
   let seconds = 0;
   for await (const block of stereoBlocks(run)) {
-    analyser.push(block);
+    analyzer.push(block);
     seconds += secondsIn(block);
     if (seconds < MIN_DURATION_SEC) continue;
     header ??= readHeader(run);
@@ -56,42 +66,53 @@ async function analyseWhole(run: FfmpegRun, trustHeader: boolean): Promise<Outco
   }
   const durationSec = rounded(seconds);
   // The verdict is worked out while ffmpeg exits.
-  const findings = durationSec >= MIN_DURATION_SEC ? analyser.finish() : null;
+  const findings = durationSec >= MIN_DURATION_SEC ? await analyzer.finish() : null;
   const isNoise = (): boolean => seconds < STRAY_FRAMES_SEC && loggedErrors(run);
   if (!(await run.succeeded) || isNoise()) return 'decode_error';
   return findings ? { ...findings, durationSec, analyzedSec: durationSec } : 'too_short';
 }
 
 /**
- * A scan can take seconds, so excerpts placed by the header are analysed meanwhile. They are
+ * A scan can take seconds, so excerpts placed by the header are analyzed meanwhile. They are
  * dropped if the scan proves the header wrong.
  */
-async function scanBesideExcerpts(path: string, header: Header, signal: AbortSignal) {
-  const excerpts = analyseExcerpts(path, header, signal);
+async function scanBesideExcerpts(
+  path: string,
+  header: Header,
+  createAnalyzer: () => Analyzer,
+  signal: AbortSignal,
+) {
+  const excerpts = analyzeExcerpts(path, header, createAnalyzer, signal);
   excerpts.catch(() => {});
   const seconds = await scanLength(path, signal);
   const headerHolds = seconds > LONGEST_WHOLE_SEC && Math.abs(seconds / header.seconds - 1) < 0.01;
   return { seconds, findings: headerHolds ? await excerpts : null };
 }
 
-/** Decodes the file and analyses its samples as they arrive. */
-export async function analyseFile(
+/** Decodes the file and analyzes its samples as they arrive. */
+export async function analyzeFile(
   path: string,
-  decoder: StandbyDecoder,
+  createAnalyzer: () => Analyzer,
   cancel: AbortSignal,
 ): Promise<Outcome> {
   const tryWhole = (trustHeader: boolean) =>
-    scoped(cancel, (signal) => analyseWhole(decoder.decode(path, signal), trustHeader));
+    scoped(cancel, (signal) =>
+      analyzeWhole(runFfmpeg(path, DECODE_ARGS, signal), createAnalyzer(), trustHeader),
+    );
 
   const claimed = await tryWhole(true);
   if (!isHeader(claimed)) return claimed;
 
-  const scan = await scoped(cancel, (signal) => scanBesideExcerpts(path, claimed, signal));
+  const scan = await scoped(cancel, (signal) =>
+    scanBesideExcerpts(path, claimed, createAnalyzer, signal),
+  );
   if (scan.findings) return { ...scan.findings, durationSec: rounded(scan.seconds) };
 
   const isLong = scan.seconds > LONGEST_WHOLE_SEC;
   const actual = isLong ? { ...claimed, seconds: scan.seconds } : await tryWhole(false);
   if (!isHeader(actual)) return actual;
-  const findings = await scoped(cancel, (signal) => analyseExcerpts(path, actual, signal));
+  const findings = await scoped(cancel, (signal) =>
+    analyzeExcerpts(path, actual, createAnalyzer, signal),
+  );
   return { ...findings, durationSec: rounded(actual.seconds) };
 }

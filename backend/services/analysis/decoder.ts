@@ -1,6 +1,6 @@
 import { text } from 'node:stream/consumers';
 
-import { SAMPLE_RATE } from '../../dsp/detector';
+import { SAMPLE_RATE } from '../../dsp/frames';
 import { type FfmpegArgs, type FfmpegRun, runFfmpeg } from './ffmpeg';
 
 const FRAME_BYTES = 2 * Float32Array.BYTES_PER_ELEMENT;

@@ -2,11 +2,12 @@ import { stat } from 'node:fs/promises';
 
 import { type Findings, MAX_ANALYZED_SEC } from '@key-and-tempo/contract';
 
-import { createAnalyser } from '../../dsp/analyser';
+import type { Analyzer } from '../../dsp/analyzer';
 import { decodeExcerpt, type Excerpt, type Header, secondsIn, stereoBlocks } from './decoder';
 
 export interface ExcerptFindings extends Findings {
   analyzedSec: number;
+  timeline: null;
 }
 
 const EXCERPTS = 8;
@@ -27,34 +28,41 @@ function spreadExcerpts({ seconds, isMp3 }: Header, sizeBytes: number): Excerpt[
   });
 }
 
-async function analyse(
+async function analyze(
   path: string,
   excerpts: Excerpt[],
+  createAnalyzer: () => Analyzer,
   signal: AbortSignal,
 ): Promise<ExcerptFindings> {
-  const analyser = createAnalyser();
+  const analyzer = createAnalyzer();
   let [wantedSec, heardSec] = [0, 0];
   for (const excerpt of excerpts) {
     // ffmpeg cannot seek in chained Ogg, which is how radio is recorded.
-    if (wantedSec - heardSec > MOST_MISSED_SEC) return analyse(path, [OPENING], signal);
+    if (wantedSec - heardSec > MOST_MISSED_SEC)
+      return analyze(path, [OPENING], createAnalyzer, signal);
     wantedSec += excerpt.seconds;
     const run = decodeExcerpt(path, excerpt, signal);
     for await (const block of stereoBlocks(run)) {
-      analyser.push(block);
+      analyzer.push(block);
       heardSec += secondsIn(block);
     }
-    analyser.cut();
+    analyzer.cut();
     // A damaged stretch only lowers `analyzedSec`, but a crash must not pass unseen.
     await run.succeeded;
   }
-  return { ...analyser.finish(), analyzedSec: Math.min(MAX_ANALYZED_SEC, Math.round(heardSec)) };
+  return {
+    ...(await analyzer.finish()),
+    timeline: null,
+    analyzedSec: Math.min(MAX_ANALYZED_SEC, Math.round(heardSec)),
+  };
 }
 
-/** Analyses 20 minutes, spread evenly over the length in `header`. */
-export async function analyseExcerpts(
+/** Analyzes 20 minutes, spread evenly over the length in `header`. */
+export async function analyzeExcerpts(
   path: string,
   header: Header,
+  createAnalyzer: () => Analyzer,
   signal: AbortSignal,
 ): Promise<ExcerptFindings> {
-  return analyse(path, spreadExcerpts(header, (await stat(path)).size), signal);
+  return analyze(path, spreadExcerpts(header, (await stat(path)).size), createAnalyzer, signal);
 }

@@ -1,16 +1,13 @@
 import { execFile, spawn } from 'node:child_process';
-import type { Readable, Writable } from 'node:stream';
+import type { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 
 export interface FfmpegArgs {
-  /** An input that comes before the file. */
-  firstInput?: string[];
   input: string[];
   output: string[];
 }
 
 export interface FfmpegRun {
-  stdin: Writable;
   output: Readable;
   /** The start of what ffmpeg has logged, each line marked with its level. */
   log(): string;
@@ -36,15 +33,15 @@ export async function requireFfmpeg(): Promise<void> {
 /** Runs ffmpeg on the first audio stream of the file at `path`, until it ends or `signal` fires. */
 export function runFfmpeg(path: string, args: FfmpegArgs, signal: AbortSignal): FfmpegRun {
   signal.throwIfAborted();
-  const { firstInput = [], input, output } = args;
+  const { input, output } = args;
   const child = spawn(
     'ffmpeg',
     [
-      ...[...PLAIN_LOG, ...firstInput],
+      ...PLAIN_LOG,
       ...[...input, ...ONLY_AUDIO_FILES, '-i', `file:${path}`],
-      ...['-map', `${args.firstInput ? 1 : 0}:a:0`, ...output],
+      ...['-map', '0:a:0', ...output],
     ],
-    { signal, killSignal: 'SIGKILL' },
+    { signal, killSignal: 'SIGKILL', stdio: ['ignore', 'pipe', 'pipe'] },
   );
   let log = '';
   child.stderr.on('data', (text) => {
@@ -62,6 +59,6 @@ export function runFfmpeg(path: string, args: FfmpegArgs, signal: AbortSignal): 
   });
   // A caller that has stopped ffmpeg need not wait to hear that it failed.
   succeeded.catch(() => {});
-  for (const stream of [child.stdin, child.stdout]) stream.on('error', () => {});
-  return { stdin: child.stdin, output: child.stdout, log: () => log, succeeded };
+  child.stdout.on('error', () => {});
+  return { output: child.stdout, log: () => log, succeeded };
 }

@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import { MessageChannel } from 'node:worker_threads';
 
 import { MIN_DURATION_SEC } from '@key-and-tempo/contract';
@@ -5,16 +6,18 @@ import { Piscina } from 'piscina';
 
 import type { Limits } from '../../core/config';
 import { CodedError, serverBusy } from '../../core/errors';
-import type { Measurement, Outcome } from './analyseFile';
+import type { Measurement, Outcome } from './analyzeFile';
 import { requireFfmpeg } from './ffmpeg';
-import type { Task } from './worker';
-import { workerSource } from './workerBundle';
+import type { Task, WorkerData } from './worker';
+import { compileWorker } from './workerBundle';
 
 export interface AnalysisPool {
-  /** Throws a `CodedError` for audio that cannot be analysed and for a full queue. */
-  analyse(path: string, signal: AbortSignal): Promise<Measurement>;
+  /** Throws a `CodedError` for audio that cannot be analyzed and for a full queue. */
+  analyse(path: string, signal: AbortSignal): Promise<Omit<Measurement, 'timeline'>>;
   close(): Promise<void>;
 }
+
+const MODEL_FOLDER = fileURLToPath(new URL('../../dsp/models', import.meta.url));
 
 const MESSAGE_BY_FAULT = {
   decode_error:
@@ -23,13 +26,17 @@ const MESSAGE_BY_FAULT = {
 };
 
 /** Resolves once every worker is warm. */
-export async function startAnalysisPool(limits: Limits, linkPrefix: string): Promise<AnalysisPool> {
+export async function startAnalysisPool(
+  limits: Limits,
+  _linkPrefix?: string,
+): Promise<AnalysisPool> {
+  const worker = await compileWorker();
   const pool = new Piscina<Task | null, Outcome>({
-    filename: new URL('./workerEntry.mjs', import.meta.url).href,
+    filename: worker.path,
     name: 'runTask',
     minThreads: limits.workers,
     maxThreads: limits.workers,
-    workerData: await workerSource(),
+    workerData: { modelFolder: MODEL_FOLDER } satisfies WorkerData,
     execArgv: [],
     resourceLimits: { maxYoungGenerationSizeMb: 4 },
     // An idle worker must keep its event loop running, to reap an ffmpeg that it has stopped.
@@ -39,7 +46,7 @@ export async function startAnalysisPool(limits: Limits, linkPrefix: string): Pro
   pool.on('error', (error) => console.error('An analysis worker failed:', error));
   const warmUps = Array.from({ length: limits.workers }, () => pool.run(null, { name: 'ready' }));
   await Promise.all([requireFfmpeg(), ...warmUps]).catch(async (error: unknown) => {
-    await pool.destroy();
+    await pool.destroy().finally(worker.remove);
     throw error;
   });
   let unanswered = 0;
@@ -56,10 +63,7 @@ export async function startAnalysisPool(limits: Limits, linkPrefix: string): Pro
       const deadline = setTimeout(tooSlow, limits.answerMs);
       signal.addEventListener('abort', () => cancel(signal.reason));
       pool
-        .run(
-          { path, linkPrefix, isAlone: unanswered === 1, cancelPort },
-          { transferList: [cancelPort] },
-        )
+        .run({ path, cancelPort }, { transferList: [cancelPort] })
         .then(resolve, reject)
         .finally(() => clearTimeout(deadline));
     });
@@ -72,8 +76,9 @@ export async function startAnalysisPool(limits: Limits, linkPrefix: string): Pro
       unanswered++;
       const outcome = await run(path, signal).finally(() => unanswered--);
       if (typeof outcome === 'string') throw new CodedError(outcome, MESSAGE_BY_FAULT[outcome]);
-      return outcome;
+      const { timeline: _timeline, ...measurement } = outcome;
+      return measurement;
     },
-    close: () => pool.close(),
+    close: () => pool.close().finally(worker.remove),
   };
 }
