@@ -4,6 +4,7 @@ export const STATUS_BY_ERROR_CODE = {
   bad_request: 400,
   unauthorized: 401,
   not_found: 404,
+  account_full: 409,
   too_large: 413,
   unsupported_format: 415,
   decode_error: 422,

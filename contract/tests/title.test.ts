@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
-import { fitTitle, titleFromFileName, titleSchema } from '../index';
+import { fitTitle, storedTitleSchema, titleFromFileName, titleSchema } from '../index';
 
 test('a title is the file’s name without its extension', () => {
   assert.equal(titleFromFileName('Vol. 2 – Café.MP3'), 'Vol. 2 – Café');
@@ -14,6 +14,24 @@ test('a title has 1 to 80 characters, and an emoji counts once', () => {
   const isValid = (title: string) => titleSchema.safeParse(title).success;
   assert.deepEqual(['a', 'a'.repeat(80), '🎸'.repeat(80)].map(isValid), [true, true, true]);
   assert.deepEqual(['', ' \n', 'a'.repeat(81), 'a\0'].map(isValid), [false, false, false, false]);
+});
+
+test('a new title is one visible line, and one that was stored before still opens', () => {
+  for (const title of [
+    'a\nb',
+    'a\u2028b',
+    '\x1b[2Ja',
+    'a\u202Eb',
+    'a\u2067b',
+    '\u200B',
+    '\u3164',
+  ]) {
+    assert.ok(!titleSchema.safeParse(title).success, JSON.stringify(title));
+    assert.equal(storedTitleSchema.parse(title), title);
+  }
+  for (const title of ['👩🏽‍🎤', 'می\u200Cخواهم', 'שיר', '…'])
+    assert.equal(titleSchema.parse(title), title);
+  assert.deepEqual(['a\r\nb\u202E', '\u200B'].map(fitTitle), ['a b', 'Untitled']);
 });
 
 test('any text is cut to a valid title, which needs no further cut', () => {
