@@ -20,6 +20,7 @@ jest.mock('expo-document-picker', () => jest.requireActual('./fakePicker'));
 jest.mock('expo-file-system', () => jest.requireActual('./fakeFileSystem'));
 jest.mock('expo-network', () => jest.requireActual('./fakeNetwork'));
 jest.mock('expo-secure-store', () => jest.requireActual('./fakeSecureStore'));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
 // Metro takes its source. Jest would take a build whose worklets Babel cannot find.
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
