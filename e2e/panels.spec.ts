@@ -44,7 +44,7 @@ test('acceptance 05: the chords of C major, and V is the dominant', async ({ pag
     'IV F maj subdom.',
     'V G maj dominant',
     'vi Am min submed.',
-    'vii° B dim leading',
+    'vii° B° dim leading',
   ]);
   await expectAccessibleInBothThemes(page);
 

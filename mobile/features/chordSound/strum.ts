@@ -1,4 +1,4 @@
-import { type Triad, TRIAD_STEPS } from '@/features/theory/chords';
+import { type Harmony, QUALITIES } from '@/features/theory/chords';
 import { pitchClass } from '@/features/theory/keys';
 
 export const SAMPLE_RATE = 22_050;
@@ -14,11 +14,11 @@ const DECAY_PER_SEC = 1.1;
 const STRING_LEVEL = 0.26;
 
 /** A strummed chord in root position, `cents` away from A4 = 440 Hz. Every root is voiced alike. */
-export function strum({ root, quality }: Triad, cents: number): Float32Array {
-  const [, third, fifth] = TRIAD_STEPS[quality];
+export function strum({ root, quality }: Harmony, cents: number): Float32Array {
+  const [, third, fifth, seventh = 12] = QUALITIES[quality].steps;
   const bass = LOWEST_ROOT + pitchClass(root - LOWEST_ROOT);
   const mix = new Float32Array(LENGTH);
-  [0, fifth, 12, 12 + third, 12 + fifth].forEach((above, string) => {
+  [0, fifth, seventh, 12 + third, 12 + fifth].forEach((above, string) => {
     const hz = 440 * 2 ** ((bass + above - 69 + cents / 100) / 12);
     addPluck(mix, string * STRING_GAP, hz);
   });

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 
 import { prepareForPlayback } from '@/features/core/microphone/audioSession';
-import type { Triad } from '@/features/theory/chords';
+import type { Harmony } from '@/features/theory/chords';
 
 import { playSamples } from './speaker';
 import { SAMPLE_RATE, strum } from './strum';
@@ -12,7 +12,7 @@ export const SOUND_FAILED = {
 };
 
 interface ChordSound {
-  play: (triad: Triad) => Promise<void>;
+  play: (chord: Harmony) => Promise<void>;
   hasFailed: boolean;
 }
 
@@ -20,10 +20,10 @@ interface ChordSound {
 export function useChordSound(tuningCents: number | null): ChordSound {
   const [hasFailed, setHasFailed] = useState(false);
   const play = useCallback(
-    async (triad: Triad) => {
+    async (chord: Harmony) => {
       try {
         await prepareForPlayback();
-        playSamples(strum(triad, tuningCents ?? 0), SAMPLE_RATE);
+        playSamples(strum(chord, tuningCents ?? 0), SAMPLE_RATE);
         setHasFailed(false);
       } catch {
         setHasFailed(true);

@@ -1,6 +1,6 @@
 import { type Key, MAX_TRANSPOSE, type Mode } from '@key-and-tempo/contract';
 
-import { type Chord, diatonicChords } from './chords';
+import { type ChordInKey, chordInKey, diatonicChords, tonicChord } from './chords';
 import { pitchClass } from './keys';
 
 const HIGHEST_CAPO = 7;
@@ -11,8 +11,9 @@ const OPEN_TONICS: Record<Mode, number[]> = { major: [0, 7, 2, 9, 4], minor: [9,
 
 export interface CapoPosition {
   fret: number;
+  shapeKey: Key;
   /** The shape key's I, IV and V. */
-  shapes: Chord[];
+  shapes: ChordInKey[];
 }
 
 export function transposeKey({ tonic, mode }: Key, semitones: number): Key {
@@ -23,13 +24,31 @@ export function clampTranspose(semitones: number): number {
   return Math.min(Math.max(semitones, -MAX_TRANSPOSE), MAX_TRANSPOSE);
 }
 
+/**
+ * The fret, if open chord shapes sound in this key there. A stored fret can stop fitting when the
+ * key is corrected, or is transposed on another device.
+ */
+export function fittingCapo(key: Key, fret: number | null): number | null {
+  if (fret === null || fret < 0 || fret > HIGHEST_CAPO) return null;
+  return OPEN_TONICS[key.mode].includes(pitchClass(key.tonic - fret)) ? fret : null;
+}
+
 /** The frets at which open chord shapes sound in this key, lowest first. */
 export function capoPositions(key: Key): CapoPosition[] {
   const frets = Array.from({ length: HIGHEST_CAPO + 1 }, (_, fret) => fret);
   return frets.flatMap((fret) => {
+    if (fittingCapo(key, fret) === null) return [];
     const shapeKey = transposeKey(key, -fret);
-    if (!OPEN_TONICS[key.mode].includes(shapeKey.tonic)) return [];
     const chords = diatonicChords(shapeKey);
-    return { fret, shapes: PRIMARY_DEGREES.map((degree) => chords[degree - 1]) };
+    return { fret, shapeKey, shapes: PRIMARY_DEGREES.map((degree) => chords[degree - 1]) };
   });
+}
+
+export function capoName(fret: number): string {
+  return fret === 0 ? 'No capo' : `Capo ${fret}`;
+}
+
+/** "D shapes", "Am shapes". */
+export function shapesName(shapeKey: Key): string {
+  return `${chordInKey(tonicChord(shapeKey), shapeKey).symbol} shapes`;
 }

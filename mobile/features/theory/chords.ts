@@ -1,70 +1,195 @@
-import type { Key, Mode } from '@key-and-tempo/contract';
+import type { ChordQuality, Key, Mode } from '@key-and-tempo/contract';
+import * as Note from '@tonaljs/note';
 
-import { type Degree, DEGREES } from './degrees';
-import { noteName, pitchClass, SCALE_STEPS, spoken } from './keys';
+import { DEGREES, type Role } from './degrees';
+import {
+  C_MAJOR,
+  keyName,
+  noteAbove,
+  noteName,
+  pitchClass,
+  SCALE_STEPS,
+  SPELLING_INTERVALS,
+  spoken,
+  withAccidentalSigns,
+} from './keys';
 
-export type Quality = 'major' | 'minor' | 'diminished';
-
-export interface Triad {
+/** A chord as it sounds, before a key names it. */
+export interface Harmony {
   /** A pitch class. */
   root: number;
-  quality: Quality;
+  quality: ChordQuality;
 }
 
-export interface Chord extends Triad, Degree {
-  /** 1 to 7. */
-  degree: number;
-  /** Root, third and fifth, as the key spells them. */
+/** What a chord does in a key. */
+export interface ChordPlace {
+  /** "V7", "♭VII". */
+  numeral: string;
+  /** The numeral in words: "flat seven". */
+  spokenNumeral: string;
+  /** 1 to 7 for the key's own chords, with or without a seventh. Null for the others. */
+  degree: number | null;
+  degreeName: string | null;
+  role: Role;
+  effect: string;
+}
+
+export interface Chord extends Harmony {
+  /** From the root up, as the key spells them. */
   notes: string[];
-  /** "Dm". A diminished chord has only its root here, and is read with its quality: "B dim". */
+  /** "Dm", "G7", "Bdim". */
   symbol: string;
   /** "D minor". */
   name: string;
+  /** Null when there is no key. */
+  place: ChordPlace | null;
 }
 
-/** Semitones from the root to the root, third and fifth. */
-export const TRIAD_STEPS: Record<Quality, number[]> = {
-  major: [0, 4, 7],
-  minor: [0, 3, 7],
-  diminished: [0, 3, 6],
+export interface ChordInKey extends Chord {
+  place: ChordPlace;
+}
+
+interface Quality {
+  /** Semitones from the root to each note. */
+  steps: number[];
+  /** What is left without the seventh. */
+  triad: ChordQuality;
+  suffix: string;
+  numeralSuffix: string;
+  words: string;
+}
+
+// prettier-ignore
+export const QUALITIES: Record<ChordQuality, Quality> = {
+  maj: { steps: [0, 4, 7], triad: 'maj', suffix: '', numeralSuffix: '', words: 'major' },
+  min: { steps: [0, 3, 7], triad: 'min', suffix: 'm', numeralSuffix: '', words: 'minor' },
+  dim: { steps: [0, 3, 6], triad: 'dim', suffix: 'dim', numeralSuffix: '°', words: 'diminished' },
+  7: { steps: [0, 4, 7, 10], triad: 'maj', suffix: '7', numeralSuffix: '7', words: 'seventh' },
+  maj7: { steps: [0, 4, 7, 11], triad: 'maj', suffix: 'maj7', numeralSuffix: 'maj7', words: 'major seventh' },
+  min7: { steps: [0, 3, 7, 10], triad: 'min', suffix: 'm7', numeralSuffix: '7', words: 'minor seventh' },
 };
 
-export const SHORT_QUALITY: Record<Quality, string> = {
-  major: 'maj',
-  minor: 'min',
-  diminished: 'dim',
+const SCALE_QUALITIES: Record<Mode, ChordQuality[]> = {
+  major: ['maj', 'min', 'min', 'maj', 'maj', 'min', 'dim'],
+  minor: ['min', 'dim', 'maj', 'min', 'min', 'maj', 'maj'],
 };
 
-const QUALITIES: Record<Mode, Quality[]> = {
-  major: ['major', 'minor', 'minor', 'major', 'major', 'minor', 'diminished'],
-  minor: ['minor', 'diminished', 'major', 'minor', 'minor', 'major', 'major'],
-};
+// A diminished chord outside the scale leads up a half step, so its root is a raised note.
+const RAISED_ROOTS: Record<number, string> = { 1: '1A', 3: '2A', 8: '5A', 10: '6A' };
 
+const ROMAN = ['I', 'II', 'III', 'IV', 'V', 'VI', 'VII'];
 const NUMBER_WORDS = ['one', 'two', 'three', 'four', 'five', 'six', 'seven'];
 
-export function diatonicChords(key: Key): Chord[] {
-  return SCALE_STEPS[key.mode].map((step, index) => {
-    const root = pitchClass(key.tonic + step);
-    const quality = QUALITIES[key.mode][index];
-    const notes = TRIAD_STEPS[quality].map((above) => noteName(root + above, key));
-    return {
-      ...DEGREES[key.mode][index],
-      degree: index + 1,
-      root,
-      quality,
-      notes,
-      symbol: quality === 'minor' ? `${notes[0]}m` : notes[0],
-      name: `${notes[0]} ${quality}`,
-    };
-  });
+export function tonicChord({ tonic, mode }: Key): Harmony {
+  return { root: tonic, quality: SCALE_QUALITIES[mode][0] };
+}
+
+export function diatonicChords(key: Key): ChordInKey[] {
+  return SCALE_STEPS[key.mode].map((step, index) =>
+    chordInKey(
+      { root: pitchClass(key.tonic + step), quality: SCALE_QUALITIES[key.mode][index] },
+      key,
+    ),
+  );
+}
+
+export function chordInKey(harmony: Harmony, key: Key): ChordInKey {
+  return { ...spell(harmony, key), place: placeOf(harmony, key) };
+}
+
+export function nameChord(harmony: Harmony, key: Key | null): Chord {
+  return key ? chordInKey(harmony, key) : { ...spell(harmony, C_MAJOR), place: null };
+}
+
+/** The same for a triad and its sevenths. */
+export function triadId({ root, quality }: Harmony): string {
+  return `${root} ${QUALITIES[quality].triad}`;
+}
+
+/** "N.C." is how charts say that no chord sounds. */
+export function chordSymbol(chord: Chord | null): string {
+  return chord?.symbol ?? 'N.C.';
+}
+
+export function spokenChordName(chord: Chord | null): string {
+  return chord ? spoken(chord.name) : 'no chord';
 }
 
 /** "five, G major, dominant". */
-export function spokenChord({ degree, name, role }: Chord): string {
-  return `${NUMBER_WORDS[degree - 1]}, ${spoken(name)}, ${role}`;
+export function spokenChord(chord: Chord): string {
+  const name = spokenChordName(chord);
+  return chord.place ? `${chord.place.spokenNumeral}, ${name}, ${chord.place.role}` : name;
 }
 
-/** The major chord that songs often play in place of a minor key's v. Null for other chords. */
-export function majorDominantName({ role, quality, notes }: Chord): string | null {
-  return role === 'dominant' && quality === 'minor' ? `${notes[0]} major` : null;
+/** The index of the scale's own triad that this chord is or extends, or −1. */
+function scaleIndex({ root, quality }: Harmony, key: Key): number {
+  const index = SCALE_STEPS[key.mode].indexOf(pitchClass(root - key.tonic));
+  return SCALE_QUALITIES[key.mode][index] === QUALITIES[quality].triad ? index : -1;
+}
+
+function rootInterval({ root, quality }: Harmony, key: Key): string {
+  const step = pitchClass(root - key.tonic);
+  const { triad } = QUALITIES[quality];
+  if (SCALE_STEPS[key.mode].includes(step)) return SPELLING_INTERVALS[step];
+  if (triad === 'maj' && step === 6) return '5d';
+  const isRaised = triad === 'dim' || (triad === 'min' && step === 1);
+  return (isRaised && RAISED_ROOTS[step]) || SPELLING_INTERVALS[step];
+}
+
+function spell(harmony: Harmony, key: Key): Omit<Chord, 'place'> {
+  const { root, quality } = harmony;
+  const { steps, suffix, words } = QUALITIES[quality];
+  const rootNote = noteAbove(key, rootInterval(harmony, key));
+  const notes = steps.map((step) => {
+    const note = Note.transpose(rootNote, step === 6 ? '5d' : SPELLING_INTERVALS[step]);
+    return withAccidentalSigns(Math.abs(Note.get(note).alt) < 2 ? note : Note.simplify(note));
+  });
+  return { root, quality, notes, symbol: notes[0] + suffix, name: `${notes[0]} ${words}` };
+}
+
+function placeOf(harmony: Harmony, key: Key): ChordPlace {
+  const { triad, numeralSuffix } = QUALITIES[harmony.quality];
+  const index = parseInt(rootInterval(harmony, key)) - 1;
+  const step = pitchClass(harmony.root - key.tonic);
+  const sign = ['♭', '', '♯'][step - SCALE_STEPS[key.mode][index] + 1];
+  const roman = triad === 'maj' ? ROMAN[index] : ROMAN[index].toLowerCase();
+  const numerals = {
+    numeral: sign + roman + numeralSuffix,
+    spokenNumeral: spoken(`${sign} ${NUMBER_WORDS[index]}`).trim(),
+  };
+  if (scaleIndex(harmony, key) < 0) {
+    return { ...numerals, degree: null, degreeName: null, ...outsideRole(harmony, key) };
+  }
+  const { degreeName, role, effect } = DEGREES[key.mode][index];
+  const isMinorFive = role === 'dominant' && triad === 'min';
+  const hint = ` Songs often use the major V, ${noteName(harmony.root, key)} major, for a stronger pull.`;
+  return {
+    ...numerals,
+    degree: index + 1,
+    degreeName,
+    role,
+    effect: effect + (isMinorFive ? hint : ''),
+  };
+}
+
+function outsideRole(harmony: Harmony, key: Key): Pick<ChordPlace, 'role' | 'effect'> {
+  const parallel: Key = { tonic: key.tonic, mode: key.mode === 'major' ? 'minor' : 'major' };
+  const borrowed = DEGREES[parallel.mode][scaleIndex(harmony, parallel)];
+  // A minor key raises its seventh to lead home, which gives it the major key's V and vii°.
+  if (key.mode === 'minor' && ['dominant', 'leading tone'].includes(borrowed?.role)) {
+    return { role: borrowed.role, effect: borrowed.effect };
+  }
+  const target = pitchClass(harmony.root + 5);
+  const targetQuality =
+    SCALE_QUALITIES[key.mode][SCALE_STEPS[key.mode].indexOf(pitchClass(target - key.tonic))];
+  const canLead = harmony.quality === '7' || (harmony.quality === 'maj' && !borrowed);
+  if (canLead && targetQuality && targetQuality !== 'dim') {
+    const { name } = spell({ root: target, quality: targetQuality }, key);
+    return { role: 'secondary dominant', effect: `It pulls toward ${name}, as five pulls home.` };
+  }
+  if (borrowed) {
+    const effect = `It comes from ${keyName(parallel)}, and ${key.mode === 'major' ? 'darkens' : 'brightens'} the song for a moment.`;
+    return { role: 'borrowed', effect };
+  }
+  return { role: 'chromatic', effect: 'It lies outside the key, and usually passes quickly.' };
 }

@@ -1,24 +1,41 @@
-import type { Quality, Triad } from './chords';
+import type { ChordQuality } from '@key-and-tempo/contract';
 
-// The first positions of @tombatossals/chords-db (MIT, © 2016 David Rubert), by pitch class from C:
-// frets, then fingers, from the low E string. The whole database is 238 kB, so a test holds these
-// to it and the app leaves it out.
+import type { Harmony } from './chords';
+
+// Positions from @tombatossals/chords-db (MIT, © 2016 David Rubert), with any string under the root
+// muted, by pitch class from C: frets, then fingers, from the low E string. The whole database is
+// 238 kB, so a test holds these to it and the app leaves it out.
 // prettier-ignore
-const FIRST_POSITIONS: Record<Quality, string[]> = {
-  major: [
-    'x32010 032010', 'x43121 043121', 'xx0232 000132', 'xx1343 001243',
+const ROOT_POSITIONS: Record<ChordQuality, string[]> = {
+  maj: [
+    'x32010 032010', 'x46664 012341', 'xx0232 000132', 'x68886 012341',
     '022100 023100', '133211 134211', '244322 134211', '320003 210003',
-    '43111x 321110', 'x02220 001230', 'x13331 012341', '224442 112341',
+    '466544 134211', 'x02220 001230', 'x13331 012341', 'x24442 012341',
   ],
-  minor: [
-    'x31013 032014', 'x4212x 042130', 'xx0231 000231', 'xx1342 001342',
-    '022000 023000', '133111 134111', '244222 134111', '310033 210034',
-    '466444 134111', 'x02210 002310', 'x13321 013421', '224432 113421',
+  min: [
+    'x35543 013421', 'x46654 013421', 'xx0231 000231', 'x68876 013421',
+    '022000 023000', '133111 134111', '244222 134111', '355333 134111',
+    '466444 134111', 'x02210 002310', 'x13321 013421', 'x24432 013421',
   ],
-  diminished: [
-    'x31x12 041023', 'x42x23 041023', 'xx01x1 000102', 'xx12x2 001203',
-    'xx23x3 001203', 'xx34x4 001203', '20x21x 200310', '31x32x 310420',
-    '42x43x 310420', 'x0121x 001320', 'x1232x 012430', 'x20x01 030002',
+  7: [
+    'x32310 032410', 'x46464 013141', 'xx0212 000213', 'xx1323 001324',
+    '020100 020100', '131211 131211', '242322 131211', '320001 320001',
+    '464544 131211', 'x02020 002030', 'x13131 013141', 'x21202 021304',
+  ],
+  maj7: [
+    'x32000 032000', 'x46564 013241', 'xx0222 000111', 'x68786 013241',
+    '021100 031200', 'xx3210 003210', '243322 142311', '320002 320001',
+    '465544 142311', 'x02120 002130', 'x13231 013241', 'x24342 013241',
+  ],
+  min7: [
+    'x35343 013121', 'x46454 013121', 'xx0211 000211', 'x68676 013121',
+    '020000 020000', '131111 131111', '242222 131111', '353333 131111',
+    '464444 131111', 'x02010 002010', 'x13121 013121', 'x24232 013121',
+  ],
+  dim: [
+    'x3454x 012430', 'x4565x 012430', 'xx01x1 000102', 'xx12x2 001203',
+    'xx23x3 001203', 'xx34x4 001203', 'xx45x5 001203', 'xx56x6 001203',
+    'xx67x7 001203', 'x0121x 001320', 'x1232x 012430', 'x2343x 012430',
   ],
 };
 
@@ -40,8 +57,8 @@ export interface GuitarShape {
   firstFret: number;
 }
 
-export function guitarShape({ root, quality }: Triad): GuitarShape {
-  const [fretText, fingerText] = FIRST_POSITIONS[quality][root].split(' ');
+export function guitarShape({ root, quality }: Harmony): GuitarShape {
+  const [fretText, fingerText] = ROOT_POSITIONS[quality][root].split(' ');
   const presses = [1, 2, 3, 4].flatMap((finger) => {
     const firstString = fingerText.indexOf(String(finger));
     const lastString = fingerText.lastIndexOf(String(finger));

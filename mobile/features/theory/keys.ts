@@ -15,7 +15,10 @@ export const SCALE_STEPS: Record<Mode, number[]> = {
 const RAISED_SIXTH_AND_SEVENTH = [9, 11];
 
 // The interval that spells each semitone above the tonic.
-const SPELLING_INTERVALS = ['1P', '2m', '2M', '3m', '3M', '4P', '4A', '5P', '6m', '6M', '7m', '7M'];
+export const SPELLING_INTERVALS = '1P 2m 2M 3m 3M 4P 4A 5P 6m 6M 7m 7M'.split(' ');
+
+/** What notes are spelled in when there is no key. */
+export const C_MAJOR: Key = { tonic: 0, mode: 'major' };
 
 export function pitchClass(semitones: number): number {
   return ((semitones % 12) + 12) % 12;
@@ -61,15 +64,21 @@ export function wheelCode(key: Key): string {
   return `${pitchClass(circlePosition(key) + 7) + 1}${key.mode === 'minor' ? 'A' : 'B'}`;
 }
 
-/** Spells a pitch class as the key would. With no key, as C major would. */
+/** Spells a pitch class as the key would. */
 export function noteName(note: number, key: Key | null): string {
-  const context = key ?? { tonic: 0, mode: 'major' };
-  const step = pitchClass(note - context.tonic);
-  const spelled = Note.transpose(tonicOf(context), SPELLING_INTERVALS[step]);
+  const context = key ?? C_MAJOR;
+  const interval = SPELLING_INTERVALS[pitchClass(note - context.tonic)];
+  return withAccidentalSigns(noteAbove(context, interval));
+}
+
+/** The note at an interval such as "3m" above the tonic, in tonal's notation. */
+export function noteAbove(key: Key, interval: string): string {
+  const spelled = Note.transpose(tonicOf(key), interval);
+  const { chroma, alt } = Note.get(spelled);
   // Only the key's own notes earn a name like E♯ or C♭, and none earns a double accidental.
-  const belongs = [...SCALE_STEPS[context.mode], ...RAISED_SIXTH_AND_SEVENTH].includes(step);
-  const isReadable = belongs && Math.abs(Note.get(spelled).alt) < 2;
-  return withAccidentalSigns(isReadable ? spelled : Note.simplify(spelled));
+  const steps = [...SCALE_STEPS[key.mode], ...RAISED_SIXTH_AND_SEVENTH];
+  const isReadable = steps.includes(pitchClass(chroma - key.tonic)) && Math.abs(alt) < 2;
+  return isReadable ? spelled : Note.simplify(spelled);
 }
 
 /** Names and symbols as a screen reader should say them. */

@@ -31,8 +31,8 @@ test('a chord sounds over the song, in its tuning, from a single file', async ()
     [null, { keepAudioSessionActive: true }],
   ]);
   expect(strum.mock.calls).toMatchObject([
-    [{ root: 9, quality: 'minor' }, -20],
-    [{ root: 11, quality: 'diminished' }, -20],
+    [{ root: 9, quality: 'min' }, -20],
+    [{ root: 11, quality: 'dim' }, -20],
   ]);
   expect(chordFiles()).toEqual([mockSpeaker.replace.mock.calls[1][0].uri]);
   expect(jest.mocked(setAudioModeAsync).mock.invocationCallOrder.at(-1)).toBeLessThan(
@@ -63,8 +63,8 @@ test('the picker sounds each tapped key and stores only the one settled on', asy
   await press('C major, Runner-up', 'radio');
   await press('F sharp minor', 'radio');
   expect(strum.mock.calls.map(([triad]) => triad)).toEqual([
-    { root: 0, quality: 'major' },
-    { root: 6, quality: 'minor' },
+    { root: 0, quality: 'maj' },
+    { root: 6, quality: 'min' },
   ]);
   expect(stored().keyOverride).toBeNull();
   await press('Use F sharp minor');

@@ -1,7 +1,8 @@
 import { SAMPLE_RATE, strum } from '@/features/chordSound/strum';
 import { encodeWav } from '@/features/chordSound/wav';
 
-const TRIADS = Object.entries({ major: [0, 4, 7], minor: [0, 3, 7], diminished: [0, 3, 6] });
+import { CHORD_STEPS } from '../theory/expectedKeys';
+
 // Jest looks globals up slowly.
 const { abs, cos, hypot, max, PI } = Math;
 const hzOf = (midi: number) => 440 * 2 ** ((midi - 69) / 12);
@@ -20,25 +21,28 @@ function strength(samples: Float32Array, hz: number) {
   return hypot(last - before * cos(turn), before * Math.sin(turn));
 }
 
-test.each(TRIADS)('every %s chord sounds its three notes, unclipped', (quality, steps) => {
-  for (let root = 0; root < 12; root++) {
-    const samples = strum({ root, quality }, 0);
-    const loudest = Array.from({ length: 12 }, (_, note) => ({
-      note,
-      level: max(...[36, 48, 60, 72].map((octave) => strength(samples, hzOf(octave + note)))),
-    })).sort((one, other) => other.level - one.level);
-    expect(new Set(loudest.slice(0, 3).map(({ note }) => note))).toEqual(
-      new Set(steps.map((step) => (root + step) % 12)),
-    );
-    const peak = samples.reduce((highest, sample) => max(highest, abs(sample)), 0);
-    expect(peak).toBeGreaterThan(0.3);
-    expect(peak).toBeLessThan(1);
-    expect(samples.at(-1)).toBeCloseTo(0, 6);
-  }
-});
+test.each(Object.entries(CHORD_STEPS))(
+  'every %s chord sounds its notes, unclipped',
+  (quality, steps) => {
+    for (let root = 0; root < 12; root++) {
+      const samples = strum({ root, quality }, 0);
+      const loudest = Array.from({ length: 12 }, (_, note) => ({
+        note,
+        level: max(...[36, 48, 60, 72].map((octave) => strength(samples, hzOf(octave + note)))),
+      })).sort((one, other) => other.level - one.level);
+      expect(new Set(loudest.slice(0, steps.length).map(({ note }) => note))).toEqual(
+        new Set(steps.map((step) => (root + step) % 12)),
+      );
+      const peak = samples.reduce((highest, sample) => max(highest, abs(sample)), 0);
+      expect(peak).toBeGreaterThan(0.3);
+      expect(peak).toBeLessThan(1);
+      expect(samples.at(-1)).toBeCloseTo(0, 6);
+    }
+  },
+);
 
 test.each([-40, 0, 25])('a chord is tuned to a recording that is %i cents off', (cents) => {
-  const samples = strum({ root: 9, quality: 'major' }, cents);
+  const samples = strum({ root: 9, quality: 'maj' }, cents);
   const third = (offset: number) => strength(samples, hzOf(61 + (cents + offset) / 100));
   expect(third(0)).toBeGreaterThan(max(third(-2), third(2)));
 });

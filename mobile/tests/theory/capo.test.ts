@@ -58,7 +58,7 @@ test.each(EXPECTED_KEYS)('$name follows the chart at all 23 shifts', ({ key }) =
       rows,
     );
     for (const { shapes } of positions) {
-      const chords = shapes.map(({ numeral, symbol }) => `${numeral} ${symbol}`);
+      const chords = shapes.map(({ place, symbol }) => `${place.numeral} ${symbol}`);
       expect(chords.join(', ')).toBe(SHAPES[shapes[0].symbol]);
     }
   }

@@ -45,3 +45,19 @@ export function pitchOf(note: string) {
   const natural = { C: 0, D: 2, E: 4, F: 5, G: 7, A: 9, B: 11 }[note[0]];
   return (natural + ({ '♯': 1, '♭': 11 }[note[1]] ?? 0)) % 12;
 }
+
+export const CHORD_STEPS = {
+  maj: [0, 4, 7],
+  min: [0, 3, 7],
+  dim: [0, 3, 6],
+  7: [0, 4, 7, 10],
+  maj7: [0, 4, 7, 11],
+  min7: [0, 3, 7, 10],
+};
+
+export const EVERY_CHORD = Object.keys(CHORD_STEPS).flatMap((quality) =>
+  Array.from({ length: 12 }, (_, root) => ({ root, quality })),
+);
+
+export const pitchesOf = ({ root, quality }) =>
+  CHORD_STEPS[quality].map((step) => (root + step) % 12);

@@ -7,6 +7,7 @@ import { Sheet } from '@/components/Sheet';
 import { saveEdit } from '@/features/analyses/analysisActions';
 import { currentKey, detectedKey } from '@/features/analyses/describeAnalysis';
 import { SOUND_FAILED, useChordSound } from '@/features/chordSound/useChordSound';
+import { tonicChord } from '@/features/theory/chords';
 import { isSameKey, keyName, spoken } from '@/features/theory/keys';
 
 import type { EditorProps } from './EditorProps';
@@ -27,7 +28,7 @@ export function KeyPickerSheet({ analysis, onClose }: EditorProps): ReactElement
   const listen = useCallback(
     (key: Key) => {
       setChosen(key);
-      void play({ root: key.tonic, quality: key.mode });
+      void play(tonicChord(key));
     },
     [play],
   );

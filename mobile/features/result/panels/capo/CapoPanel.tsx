@@ -42,7 +42,7 @@ function CapoRow({ fret, shapes }: CapoPosition): ReactElement {
         </Text>
       </View>
       <View className="shrink flex-row flex-wrap gap-1.5">
-        {shapes.map(({ numeral, symbol }) => (
+        {shapes.map(({ place: { numeral }, symbol }) => (
           <View key={numeral} className="min-w-12 items-center rounded-md bg-inset px-2 py-1">
             <Text variant="caption" tone="faint">
               {numeral}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { type Chord, SHORT_QUALITY, spokenChord } from '@/features/theory/chords';
+import { type ChordInKey, spokenChord } from '@/features/theory/chords';
 import { useTheme } from '@/theme/ThemeScope';
 import { TINT_CLASS } from '@/theme/tones';
 
@@ -12,7 +12,7 @@ import { GuitarDiagram } from './GuitarDiagram';
 import { ROLE_LOOK } from './roleLook';
 
 interface ChordCardProps {
-  chord: Chord;
+  chord: ChordInKey;
   size: CardSize;
   /** Adds the guitar diagram, and larger type if the card is wide enough. */
   isTall: boolean;
@@ -22,7 +22,7 @@ interface ChordCardProps {
 /** Every text keeps to one line, which is what makes the cards equally tall. */
 export function ChordCard({ chord, size, isTall, onPress }: ChordCardProps): ReactElement {
   const { colors } = useTheme();
-  const { hue, short } = ROLE_LOOK[chord.role];
+  const { hue, short } = ROLE_LOOK[chord.place.role];
   const isRoomy = isTall && size === 'roomy';
   return (
     <Touchable
@@ -34,13 +34,13 @@ export function ChordCard({ chord, size, isTall, onPress }: ChordCardProps): Rea
       onPress={onPress}
     >
       <Text variant={isRoomy ? 'lead' : 'section'} tone={hue} numberOfLines={1}>
-        {chord.numeral}
+        {chord.place.numeral}
       </Text>
       <Text variant={isRoomy ? 'display' : 'heading'} numberOfLines={1}>
-        {chord.symbol}
+        {chord.symbol.replace('dim', '°')}
       </Text>
       <Text variant={isRoomy ? 'label' : 'section'} tone="secondary" numberOfLines={1}>
-        {SHORT_QUALITY[chord.quality]}
+        {chord.quality}
       </Text>
       {isTall && (
         <View aria-hidden className="my-2 w-[88%] max-w-[132px] pr-2">
@@ -48,7 +48,7 @@ export function ChordCard({ chord, size, isTall, onPress }: ChordCardProps): Rea
         </View>
       )}
       <Text variant={isRoomy ? 'section' : 'caption'} tone={hue} numberOfLines={1} className="mt-1">
-        {size === 'compact' ? short : chord.role}
+        {size === 'compact' ? short : chord.place.role}
       </Text>
     </Touchable>
   );

@@ -3,28 +3,31 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
-import { type Chord, majorDominantName } from '@/features/theory/chords';
+import type { Chord } from '@/features/theory/chords';
 import { spoken } from '@/features/theory/keys';
 import type { Tone } from '@/theme/tones';
 
-import { ROLE_LOOK } from './roleLook';
+import { hueOf } from './roleLook';
 
 export function ChordFacts({ chord }: { chord: Chord }): ReactElement {
-  const { degree, numeral, degreeName, role, notes, effect } = chord;
-  const majorDominant = majorDominantName(chord);
+  const { place, notes } = chord;
+  const degreeName = place?.degreeName ?? 'outside the key';
   return (
     <Card className="gap-2">
-      <Fact
-        label="Degree"
-        value={`${numeral} · ${degreeName}`}
-        reading={`${degree}, ${degreeName}`}
-      />
-      <Fact label="Function" value={role} tone={ROLE_LOOK[role].hue} />
+      {place && (
+        <Fact
+          label="Degree"
+          value={`${place.numeral} · ${degreeName}`}
+          reading={`${place.degree ?? place.spokenNumeral}, ${degreeName}`}
+        />
+      )}
+      {place && <Fact label="Function" value={place.role} tone={hueOf(chord)} />}
       <Fact label="Notes" value={notes.join(' – ')} reading={spoken(notes.join(', '))} />
-      <Text tone="secondary" className="mt-1 border-t border-line pt-3">
-        {effect}
-        {majorDominant && ` Songs often use the major V, ${majorDominant}, for a stronger pull.`}
-      </Text>
+      {place && (
+        <Text tone="secondary" className="mt-1 border-t border-line pt-3">
+          {place.effect}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -25,13 +25,13 @@ export function ChordGrid({ musicKey, width, onOpen }: ChordGridProps): ReactEle
   const layout = chordGridLayout(width, textScale);
   return (
     <TileGrid layout={layout}>
-      {diatonicChords(musicKey).map((chord) => (
+      {diatonicChords(musicKey).map((chord, index) => (
         <ChordCard
-          key={chord.degree}
+          key={index}
           chord={chord}
           size={layout.size}
           isTall={isSpacious}
-          onPress={() => onOpen(chord.degree)}
+          onPress={() => onOpen(index + 1)}
         />
       ))}
     </TileGrid>

@@ -35,8 +35,9 @@ export function ChordSheet(props: ChordSheetProps): ReactElement {
   const chord = chords[degree - 1];
 
   function step(by: number): void {
-    const next = chords[(degree - 1 + by + chords.length) % chords.length];
-    onStep(next.degree);
+    const index = (degree - 1 + by + chords.length) % chords.length;
+    const next = chords[index];
+    onStep(index + 1);
     AccessibilityInfo.announceForAccessibility(spokenChord(next));
   }
 

@@ -8,7 +8,7 @@ import { useTheme } from '@/theme/ThemeScope';
 
 import { Deferred } from '../Deferred';
 import { DiagramLabel } from './DiagramLabel';
-import { ROLE_LOOK } from './roleLook';
+import { hueOf } from './roleLook';
 
 const WIDTH = 132;
 const HEIGHT = 132;
@@ -65,7 +65,7 @@ export function GuitarDiagram({ chord }: { chord: Chord }): ReactElement {
           )}
           <Path
             d={fingers.join('')}
-            stroke={colors[ROLE_LOOK[chord.role].hue]}
+            stroke={colors[hueOf(chord)]}
             strokeWidth={FINGER_WIDTH}
             strokeLinecap="round"
           />

@@ -10,7 +10,7 @@ import { useTheme } from '@/theme/ThemeScope';
 import { Deferred } from '../Deferred';
 import { DiagramLabel } from './DiagramLabel';
 import { keyboardLayout, type PianoKey, WHITE_KEYS } from './keyboardLayout';
-import { ROLE_LOOK } from './roleLook';
+import { hueOf } from './roleLook';
 
 const WHITE = { width: 22, height: 104 };
 const BLACK = { width: 16, height: 62 };
@@ -32,7 +32,7 @@ export function Keyboard({ chord }: { chord: Chord }): ReactElement {
   const keys = keyboardLayout(chord);
   const held = keys.filter(({ chordNote }) => chordNote >= 0);
   const { colors } = useTheme();
-  const hue = colors[ROLE_LOOK[chord.role].hue];
+  const hue = colors[hueOf(chord)];
   const paint = (among: PianoKey[], black: boolean, fill: string): ReactElement | null => {
     const outlines = among.filter(({ isBlack }) => isBlack === black).map(outline);
     if (outlines.length === 0) return null;

@@ -1,3 +1,4 @@
+import type { Chord } from '@/features/theory/chords';
 import type { Role } from '@/features/theory/degrees';
 import type { Hue } from '@/theme/palettes';
 
@@ -10,4 +11,11 @@ export const ROLE_LOOK: Record<Role, { hue: Hue; short: string }> = {
   dominant: { hue: 'caution', short: 'dominant' },
   'leading tone': { hue: 'danger', short: 'leading' },
   subtonic: { hue: 'danger', short: 'subtonic' },
+  'secondary dominant': { hue: 'caution', short: 'secondary' },
+  borrowed: { hue: 'violet', short: 'borrowed' },
+  chromatic: { hue: 'teal', short: 'chromatic' },
 };
+
+export function hueOf({ place }: Chord): Hue {
+  return place ? ROLE_LOOK[place.role].hue : 'accent';
+}
