@@ -8,7 +8,7 @@ import fc from 'fast-check';
 import { writeAudioFile } from './audio/encode';
 import { synthesizeSong } from './audio/synth';
 import { assertRefused } from './support/api';
-import { tempFolder, toneWav } from './support/files';
+import { tempFolder, toneWav, wavHeader } from './support/files';
 import { startTestServer } from './support/testServer';
 
 const server = await startTestServer();
@@ -44,6 +44,25 @@ for (const [name, args] of Object.entries({
   'opus.ogg': '-c:a libopus',
   'index-last.m4a': '-ac 2',
   'fragmented-alac.m4a': '-c:a alac -movflags empty_moov -frag_duration 1000000',
+  'voice-note.opus': '-b:a 24k',
+  'flac.oga': '',
+  'audiobook.m4b': '',
+  'video.mp4': `-f lavfi -i color=s=16x16:r=2:d=${SECONDS} -c:v mpeg4`,
+  'long-name.wave': '-f wav',
+  'raw-aac.m4a': '-f adts',
+  'raw-aac.mp3': '-f adts',
+  'webm.ogg': '-f webm -live 1',
+  'mpeg-ts.mp3': '-f mpegts -c:a aac',
+  'aiff.wav': '-f aiff',
+  'w64.wav': '-f w64',
+  'caf.m4a': '-f caf',
+  'wma.mp3': '-f asf',
+  'flv.mp3': '-f flv',
+  'third-of-three-channels.wav': '-af pan=2.1|c2=c0',
+  'fourth-of-six-channels.wav': '-af pan=5.1|c3=c0',
+  'default-track-second.m4a':
+    `-f lavfi -i anullsrc=d=${SECONDS} -map 1 -map 0 ` +
+    '-disposition:a:0 0 -disposition:a:1 default',
 })) {
   test(`${name} gives the song’s key, tempo and length`, () =>
     assertHeard(encode(name, args), name));
@@ -51,6 +70,21 @@ for (const [name, args] of Object.entries({
 
 test('the content decides the decoder, so an MP3 named .wav works', () =>
   assertHeard(MP3, 'song.wav'));
+
+test('a WAV whose header still claims 2 s or 10 s is heard to its end', async () => {
+  const wav = encode('stale.wav');
+  for (const seconds of [2, 10]) {
+    wav.writeUInt32LE(seconds * 2 * 44_100, wav.indexOf('data') + 4);
+    await assertHeard(wav, 'stale.wav');
+  }
+});
+
+test('a field recorder’s ten channels are heard, with the music in the last', () => {
+  const frames = new Int16Array(10 * SONG.length);
+  SONG.forEach((sample, index) => (frames[10 * index + 9] = 20_000 * sample));
+  const header = wavHeader(frames.byteLength, 44_100, 10);
+  return assertHeard(Buffer.concat([header, Buffer.from(frames.buffer)]), 'poly.wav');
+});
 
 test('a 2 MB ID3 tag in front of the audio is skipped', async () => {
   const tag = Buffer.concat([Buffer.from('ID3\x03\0\0\x01\0\0\0'), Buffer.alloc(2 * 1024 ** 2)]);
@@ -80,17 +114,22 @@ test('exactly 5.0 s passes, and 4.9 s is too short', async () => {
   assertRefused(await guest.upload(toneWav(0.2)), 'too_short');
 });
 
-test('an empty file, text and another format under an audio name cannot be decoded', async () => {
-  for (const content of [Buffer.alloc(0), Buffer.from('Lyrics\n'.repeat(999)), encode('a.aiff')]) {
+test('an empty file, text and a video without sound cannot be decoded', async () => {
+  const video = encode('silent.mp4', '-f lavfi -i color=s=16x16:d=6 -c:v mpeg4 -an', 0);
+  for (const content of [Buffer.alloc(0), Buffer.from('Lyrics\n'.repeat(999)), video]) {
     assertRefused(await guest.upload(content), 'decode_error');
   }
 });
 
 test('a playlist cannot make the server open another file', async () => {
   const target = join(folder, 'private.mp3');
+  const segment = join(folder, 'private.ts');
   writeFileSync(target, MP3);
+  writeFileSync(segment, encode('segment.ts'));
   for (const playlist of [
-    `#EXTM3U\n#EXT-X-TARGETDURATION:12\n#EXTINF:12,\n${target}\n#EXT-X-ENDLIST\n`,
+    ...[target, segment].map(
+      (path) => `#EXTM3U\n#EXT-X-TARGETDURATION:12\n#EXTINF:12,\n${path}\n#EXT-X-ENDLIST\n`,
+    ),
     `ffconcat version 1.0\nfile '${target}'\n`,
   ]) {
     assertRefused(await guest.upload(Buffer.from(playlist), { name: 'a.m4a' }), 'decode_error');

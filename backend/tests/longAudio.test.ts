@@ -54,6 +54,21 @@ test('a long MP3 is measured by its packets, since its first frames mislead', ()
   return assertExcerpted(lateSong(mp3(SILENCE, '16k'), mp3(SONG, '32k'), 100), 'set.mp3', 100);
 });
 
+test('so is long raw AAC, which is joined at any byte', () => {
+  const aac = (samples: Float32Array) =>
+    readFileSync(writeAudioFile(join(tempFolder(), 'piece.aac'), samples, { sampleRate }));
+  return assertExcerpted(
+    lateSong(aac(SONG.map((sample) => sample / 1e4)), aac(SONG), 60),
+    'set.m4a',
+    60,
+  );
+});
+
+test('a long WAV whose header claims 2 s is measured by its samples', () => {
+  const data = lateSong(pcm(SILENCE), pcm(SONG), 25);
+  return assertExcerpted(Buffer.concat([wavHeader(4 * sampleRate, sampleRate), data]), 'a.wav', 25);
+});
+
 test('chained Ogg, which cannot be sought in, still has 20 minutes analyzed', async () => {
   const path = writeAudioFile(join(tempFolder(), 'link.ogg'), SONG, { sampleRate });
   const content = Buffer.concat(Array(25).fill(readFileSync(path)));

@@ -6,17 +6,9 @@ import {
 } from '@key-and-tempo/contract';
 
 import type { Analyzer } from '../../dsp/analyzer';
-import {
-  DECODE_ARGS,
-  type Header,
-  loggedErrors,
-  readHeader,
-  scanLength,
-  secondsIn,
-  stereoBlocks,
-} from './decoder';
-import { analyzeExcerpts } from './excerpts';
-import { type FfmpegRun, runFfmpeg } from './ffmpeg';
+import { decodeAudio, type Header, scanLength, secondsIn } from './decoder';
+import { analyzeExcerpts, type Job } from './excerpts';
+import { inspectSource } from './source';
 
 export interface Measurement extends Findings {
   durationSec: number;
@@ -34,7 +26,7 @@ const STRAY_FRAMES_SEC = 1;
 
 const rounded = (seconds: number): number => Math.round(seconds * 100) / 100;
 const isHeader = (result: Outcome | Header): result is Header =>
-  typeof result === 'object' && 'isMp3' in result;
+  typeof result === 'object' && 'seconds' in result;
 
 /** Runs `work` with a signal that also fires when it ends, so that no ffmpeg outlives it. */
 async function scoped<Result>(
@@ -49,17 +41,19 @@ async function scoped<Result>(
 
 /** Gives up, and resolves to the header, once the audio proves too long or its header says so. */
 async function analyzeWhole(
-  run: FfmpegRun,
-  analyzer: Analyzer,
+  job: Job,
   trustHeader: boolean,
+  signal: AbortSignal,
 ): Promise<Outcome | Header> {
+  const decoding = decodeAudio(job.source, signal);
+  const analyzer = job.createAnalyzer();
   let header: Header | undefined;
   let seconds = 0;
-  for await (const block of stereoBlocks(run)) {
+  for await (const block of decoding.blocks) {
     analyzer.push(block);
     seconds += secondsIn(block);
     if (seconds < MIN_DURATION_SEC) continue;
-    header ??= readHeader(run);
+    header ??= decoding.header();
     if (Math.max(seconds, trustHeader ? header.seconds : 0) > LONGEST_WHOLE_SEC) {
       return { ...header, seconds: Math.max(seconds, header.seconds) };
     }
@@ -67,8 +61,8 @@ async function analyzeWhole(
   const durationSec = rounded(seconds);
   // The verdict is worked out while ffmpeg exits.
   const findings = durationSec >= MIN_DURATION_SEC ? await analyzer.finish() : null;
-  const isNoise = (): boolean => seconds < STRAY_FRAMES_SEC && loggedErrors(run);
-  if (!(await run.succeeded) || isNoise()) return 'decode_error';
+  const isNoise = (): boolean => seconds < STRAY_FRAMES_SEC && decoding.loggedErrors();
+  if (!(await decoding.succeeded) || isNoise()) return 'decode_error';
   return findings ? { ...findings, durationSec, analyzedSec: durationSec } : 'too_short';
 }
 
@@ -76,15 +70,10 @@ async function analyzeWhole(
  * A scan can take seconds, so excerpts placed by the header are analyzed meanwhile. They are
  * dropped if the scan proves the header wrong.
  */
-async function scanBesideExcerpts(
-  path: string,
-  header: Header,
-  createAnalyzer: () => Analyzer,
-  signal: AbortSignal,
-) {
-  const excerpts = analyzeExcerpts(path, header, createAnalyzer, signal);
+async function scanBesideExcerpts(job: Job, header: Header, signal: AbortSignal) {
+  const excerpts = analyzeExcerpts(job, header, signal);
   excerpts.catch(() => {});
-  const seconds = await scanLength(path, signal);
+  const seconds = await scanLength(job.source, signal);
   const headerHolds = seconds > LONGEST_WHOLE_SEC && Math.abs(seconds / header.seconds - 1) < 0.01;
   return { seconds, findings: headerHolds ? await excerpts : null };
 }
@@ -95,24 +84,19 @@ export async function analyzeFile(
   createAnalyzer: () => Analyzer,
   cancel: AbortSignal,
 ): Promise<Outcome> {
+  const job = { source: inspectSource(path), createAnalyzer };
   const tryWhole = (trustHeader: boolean) =>
-    scoped(cancel, (signal) =>
-      analyzeWhole(runFfmpeg(path, DECODE_ARGS, signal), createAnalyzer(), trustHeader),
-    );
+    scoped(cancel, (signal) => analyzeWhole(job, trustHeader, signal));
 
   const claimed = await tryWhole(true);
   if (!isHeader(claimed)) return claimed;
 
-  const scan = await scoped(cancel, (signal) =>
-    scanBesideExcerpts(path, claimed, createAnalyzer, signal),
-  );
+  const scan = await scoped(cancel, (signal) => scanBesideExcerpts(job, claimed, signal));
   if (scan.findings) return { ...scan.findings, durationSec: rounded(scan.seconds) };
 
   const isLong = scan.seconds > LONGEST_WHOLE_SEC;
   const actual = isLong ? { ...claimed, seconds: scan.seconds } : await tryWhole(false);
   if (!isHeader(actual)) return actual;
-  const findings = await scoped(cancel, (signal) =>
-    analyzeExcerpts(path, actual, createAnalyzer, signal),
-  );
+  const findings = await scoped(cancel, (signal) => analyzeExcerpts(job, actual, signal));
   return { ...findings, durationSec: rounded(actual.seconds) };
 }

@@ -2,6 +2,8 @@ import { execFile, spawn } from 'node:child_process';
 import type { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 
+import { BARE_FORMATS, type Source } from './source';
+
 export interface FfmpegArgs {
   input: string[];
   output: string[];
@@ -15,11 +17,17 @@ export interface FfmpegRun {
   succeeded: Promise<boolean>;
 }
 
-// Without these lists, a playlist under an audio name makes ffmpeg open other files.
-const ONLY_AUDIO_FILES = [
-  ...['-format_whitelist', 'mp3,wav,flac,ogg,mov'],
-  ...['-protocol_whitelist', 'file'],
+/** The five formats, then what recorders and download sites save under their names. */
+const CONTAINERS = [
+  ...['mp3', 'wav', 'flac', 'ogg', 'mov'],
+  ...['aac', 'matroska', 'mpegts', 'aiff', 'w64', 'caf', 'amr', 'asf', 'flv'],
+  ...Object.values(BARE_FORMATS).flat(),
 ];
+// Without these lists, a playlist under an audio name makes ffmpeg open other files. Only a
+// container that holds all of its own sound may be added.
+const ONLY_THIS_FILE = ['-format_whitelist', CONTAINERS.join(), '-protocol_whitelist', 'file'];
+/** With no stream named, ffmpeg picks the audio track that the file marks as its default. */
+const ONLY_AUDIO = ['-vn', '-sn', '-dn'];
 const PLAIN_LOG = ['-nostdin', '-nostats', '-hide_banner', '-v', 'level+info'];
 const MAX_LOG_LENGTH = 64 * 1024;
 const EXIT_CODE_AFTER_SIGNAL = 255;
@@ -30,19 +38,21 @@ export async function requireFfmpeg(): Promise<void> {
   });
 }
 
-/** Runs ffmpeg on the first audio stream of the file at `path`, until it ends or `signal` fires. */
-export function runFfmpeg(path: string, args: FfmpegArgs, signal: AbortSignal): FfmpegRun {
+/** Runs ffmpeg on the source's main audio track, until it ends or `signal` fires. */
+export function runFfmpeg(source: Source, args: FfmpegArgs, signal: AbortSignal): FfmpegRun {
   signal.throwIfAborted();
-  const { input, output } = args;
-  const child = spawn(
-    'ffmpeg',
-    [
-      ...PLAIN_LOG,
-      ...[...input, ...ONLY_AUDIO_FILES, '-i', `file:${path}`],
-      ...['-map', '0:a:0', ...output],
-    ],
-    { signal, killSignal: 'SIGKILL', stdio: ['ignore', 'pipe', 'pipe'] },
-  );
+  const input = [
+    ...source.inputArgs,
+    ...args.input,
+    ...ONLY_THIS_FILE,
+    '-i',
+    `file:${source.path}`,
+  ];
+  const child = spawn('ffmpeg', [...PLAIN_LOG, ...input, ...ONLY_AUDIO, ...args.output], {
+    signal,
+    killSignal: 'SIGKILL',
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
   let log = '';
   child.stderr.on('data', (text) => {
     if (log.length < MAX_LOG_LENGTH) log += text;
