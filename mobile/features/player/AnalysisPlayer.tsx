@@ -1,32 +1,120 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
+import { Text } from '@/components/Text';
 import { useSession } from '@/features/account/sessionStore';
 import type { LocalAnalysis } from '@/features/analyses/localAnalysis';
 import { openRemoteAudio } from '@/features/core/api/remoteAudio';
 import { openAudio } from '@/features/core/files/audioFiles';
 import { useIsOffline } from '@/features/core/network';
+import { useTextScale } from '@/theme/useTextScale';
 
-import { Player, PlayerMessage } from './Player';
-import type { AudioOpener } from './useOpenAudio';
+import { LoopButton, LoopPrompt } from './LoopControls';
+import type { NumberedBar } from './loops';
+import { PlaybackProvider, usePlayback, usePlaybackControls } from './PlaybackProvider';
+import { PlayButton } from './PlayButton';
+import { ProblemMessage, SkipButton } from './Player';
+import { keepPractice } from './practice';
+import { SeekBar } from './SeekBar';
+import type { AudioOpener } from './soundHolder';
+import { SpeedButton, SpeedStrip } from './SpeedControls';
 
-/** Plays the audio on this device, or else the account's copy, or says why it cannot. */
-export function AnalysisPlayer({ analysis }: { analysis: LocalAnalysis }): ReactElement {
-  const { id, ownerId, localAudioPath, remoteAudioPath, format, durationSec } = analysis;
+/** In a lower window the player takes one row, unless large text needs the width. */
+const TWO_ROWS_FROM = 700;
+const LARGE_TEXT = 1.3;
+
+interface AnalysisPlaybackProps {
+  analysis: LocalAnalysis;
+  children: ReactNode;
+}
+
+/** The playback of an analysis, from the audio on this device or else the account's copy. */
+export function AnalysisPlayback({ analysis, children }: AnalysisPlaybackProps): ReactElement {
+  const { id, ownerId, status, localAudioPath, remoteAudioPath, durationSec } = analysis;
   const isOffline = useIsOffline();
   const token = useSession(({ session }) => (session?.userId === ownerId ? session.idToken : null));
   const streamingToken = !localAudioPath && remoteAudioPath && !isOffline ? token : null;
 
   const open = useMemo((): AudioOpener | null => {
+    if (status !== 'done') return null;
     if (localAudioPath) return () => openAudio(localAudioPath);
     if (!streamingToken) return null;
     return (signal) => openRemoteAudio(`/analyses/${id}/audio`, streamingToken, signal);
-  }, [id, localAudioPath, streamingToken]);
+  }, [id, status, localAudioPath, streamingToken]);
 
-  if (open) return <Player open={open} format={format} durationSec={durationSec} />;
-  if (isOffline) return <PlayerMessage text="Audio not available offline" />;
   return (
-    <PlayerMessage
-      text={remoteAudioPath ? 'Sign in to hear this audio' : 'Audio is on another device'}
-    />
+    <PlaybackProvider key={id} open={open} durationSec={durationSec}>
+      <PracticeKeeper id={id} />
+      {children}
+    </PlaybackProvider>
+  );
+}
+
+function PracticeKeeper({ id }: { id: string }): null {
+  const { store } = usePlaybackControls();
+  useEffect(() => keepPractice(id, store), [id, store]);
+  return null;
+}
+
+interface AnalysisPlayerProps {
+  analysis: LocalAnalysis;
+  waveform?: readonly number[];
+  /** Without any, a loop is set by handles. */
+  bars?: readonly NumberedBar[];
+  /** Called when the user is about to tap a loop's bars in the chart. */
+  onChooseBars?: () => void;
+}
+
+/** The controls of an `AnalysisPlayback`, or why there is nothing to play. */
+export function AnalysisPlayer(props: AnalysisPlayerProps): ReactElement {
+  const { analysis, waveform, bars = [], onChooseBars } = props;
+  const hasAudio = usePlayback((state) => state.hasAudio);
+  const isChoosingLoop = usePlayback((state) => state.loopChoice !== null);
+  const [isSpeedOpen, setIsSpeedOpen] = useState(false);
+  const { height } = useWindowDimensions();
+  const textScale = useTextScale();
+  if (!hasAudio) return <NoAudio analysis={analysis} />;
+
+  const track = isChoosingLoop ? <LoopPrompt /> : <SeekBar waveform={waveform} bars={bars} />;
+  const speed = <SpeedButton isOpen={isSpeedOpen} onPress={() => setIsSpeedOpen(!isSpeedOpen)} />;
+  const loop = <LoopButton bars={bars} onChooseBars={onChooseBars} />;
+  return (
+    <View testID="player">
+      <ProblemMessage format={analysis.format} />
+      {isSpeedOpen && <SpeedStrip />}
+      {height < TWO_ROWS_FROM && textScale < LARGE_TEXT ? (
+        <View className="flex-row items-center gap-2">
+          <PlayButton />
+          {track}
+          {speed}
+          {loop}
+        </View>
+      ) : (
+        <>
+          <View className="flex-row">{track}</View>
+          <View className="flex-row items-center pt-0.5">
+            <View className="grow basis-0 items-start">{speed}</View>
+            <View className="flex-row items-center gap-3">
+              {textScale < LARGE_TEXT && <SkipButton direction={-1} />}
+              <PlayButton />
+              {textScale < LARGE_TEXT && <SkipButton direction={1} />}
+            </View>
+            <View className="grow basis-0 items-end">{loop}</View>
+          </View>
+        </>
+      )}
+    </View>
+  );
+}
+
+function NoAudio({ analysis }: { analysis: LocalAnalysis }): ReactElement {
+  const isOffline = useIsOffline();
+  const whenOnline = analysis.remoteAudioPath
+    ? 'Sign in to hear this audio'
+    : 'Audio is on another device';
+  return (
+    <Text variant="subtitle" tone="faint" className="py-2 text-center">
+      {isOffline ? 'Audio not available offline' : whenOnline}
+    </Text>
   );
 }

@@ -1,61 +1,68 @@
 import type { AudioFormat } from '@key-and-tempo/contract';
-import type { AudioSource } from 'expo-audio';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 
+import { PlaybackProvider, usePlayback, usePlaybackControls } from './PlaybackProvider';
+import type { PlaybackProblem } from './playbackState';
 import { PlayButton } from './PlayButton';
 import { SeekBar } from './SeekBar';
-import { type AudioOpener, useOpenAudio } from './useOpenAudio';
-import { usePlayback } from './usePlayback';
+import type { AudioOpener } from './soundHolder';
 
 interface PlayerProps {
   /** Must keep its identity between renders. */
   open: AudioOpener;
   format: AudioFormat;
-  /** The decoded length, which a file's own header can get wrong. */
   durationSec: number;
 }
 
 const SKIP_SEC = 10;
 
-/** The player's controls, for a card. Its ticks re-render nothing outside it. */
-export function Player({ open, format, durationSec }: PlayerProps): ReactElement {
-  const audio = useOpenAudio(open);
-  if (audio === 'failed') return <PlayerMessage text="Couldn’t load the audio" />;
-  const source = audio?.source ?? null;
-  return <Controls key={source?.uri} source={source} format={format} durationSec={durationSec} />;
-}
+const PROBLEMS: Record<PlaybackProblem, (format: string) => string> = {
+  unread: () => 'Couldn’t load the audio. Play tries again.',
+  undecoded: (format) => `This device couldn’t play this ${format} file. Analysis is not affected.`,
+  unstreamed: (format) =>
+    `Couldn’t play the audio. The connection failed, or this device can’t play this ${format} file.`,
+  refused: () => 'Couldn’t start the sound. A call or another app may be using it.',
+};
 
-export function PlayerMessage({ text }: { text: string }): ReactElement {
+/** A plain player for a card, with a playback of its own. */
+export function Player({ open, format, durationSec }: PlayerProps): ReactElement {
   return (
-    <Text variant="subtitle" tone="faint" className="py-2 text-center">
-      {text}
-    </Text>
+    <PlaybackProvider open={open} durationSec={durationSec}>
+      <View>
+        <View className="flex-row items-center gap-4">
+          <PlayButton />
+          <SeekBar />
+          <SkipButton direction={-1} />
+        </View>
+        <ProblemMessage format={format} />
+      </View>
+    </PlaybackProvider>
   );
 }
 
-function Controls(props: Omit<PlayerProps, 'open'> & { source: AudioSource }): ReactElement {
-  const { source, format, durationSec } = props;
-  const { isPlaying, hasFailed, positionSec, toggle, seek } = usePlayback(source, durationSec);
+export function SkipButton({ direction }: { direction: 1 | -1 }): ReactElement {
+  const { seek, store } = usePlaybackControls();
   return (
-    <View>
-      <View className="flex-row items-center gap-4">
-        <PlayButton isPlaying={isPlaying} disabled={!source} onPress={toggle} />
-        <SeekBar positionSec={positionSec} durationSec={durationSec} onSeek={seek} />
-        <IconButton
-          icon="skipBack"
-          label="Back 10 seconds"
-          onPress={() => seek(positionSec - SKIP_SEC)}
-        />
-      </View>
-      {hasFailed && (
-        <PlayerMessage
-          text={`This device couldn’t play this ${format.toUpperCase()} file. Analysis is not affected.`}
-        />
-      )}
-    </View>
+    <IconButton
+      icon={direction > 0 ? 'skipForward' : 'skipBack'}
+      label={`${direction > 0 ? 'Forward' : 'Back'} ${SKIP_SEC} seconds`}
+      onPress={() => seek(store.getState().positionSec + direction * SKIP_SEC)}
+    />
+  );
+}
+
+/** Stays until the audio has really played. */
+export function ProblemMessage({ format }: { format: AudioFormat }): ReactElement | null {
+  const problem = usePlayback((state) => state.problem);
+  return (
+    problem && (
+      <Text role="alert" variant="detail" tone="caution" className="py-1 text-center">
+        {PROBLEMS[problem](format.toUpperCase())}
+      </Text>
+    )
   );
 }

@@ -8,7 +8,7 @@ import { HeaderButtons } from '@/components/layout/HeaderButtons';
 import { Page } from '@/components/layout/Page';
 import { retryAnalysis } from '@/features/analyses/pipeline';
 import { AnalysisStatus } from '@/features/analyze/AnalysisStatus';
-import { AnalysisPlayer } from '@/features/player/AnalysisPlayer';
+import { AnalysisPlayback, AnalysisPlayer } from '@/features/player/AnalysisPlayer';
 
 import { ResultPanels } from './panels/ResultPanels';
 import { ResultLayout } from './ResultLayout';
@@ -23,7 +23,7 @@ export function ResultScreen({ id }: { id: string }): ReactElement {
   const isDone = analysis.status === 'done';
 
   return (
-    <>
+    <AnalysisPlayback analysis={analysis}>
       <HeaderButtons backFallback="/history">
         <IconButton raised icon="edit" label="Rename" onPress={() => edit('title')} />
         <IconButton raised icon="delete" color="danger" label="Delete" onPress={remove} />
@@ -46,7 +46,7 @@ export function ResultScreen({ id }: { id: string }): ReactElement {
         player={isDone && <AnalysisPlayer analysis={analysis} />}
       />
       <ResultOverlay analysis={analysis} view={view} />
-    </>
+    </AnalysisPlayback>
   );
 }
 

@@ -10,7 +10,9 @@ import { openResult } from './openResult';
 const mockSpeaker = { pause: jest.fn(), replace: jest.fn(), play: jest.fn() };
 jest.mock('expo-audio', () => ({
   ...jest.requireActual('../support/fakeAudio'),
-  createAudioPlayer: jest.fn(() => mockSpeaker),
+  createAudioPlayer: jest.fn((source) =>
+    source ? jest.requireActual('../support/fakeAudio').createAudioPlayer(source) : mockSpeaker,
+  ),
 }));
 
 const strum = jest.spyOn(synthesis, 'strum');
@@ -27,7 +29,7 @@ test('a chord sounds over the song, in its tuning, from a single file', async ()
   await press('Next chord');
   await press('Play chord');
 
-  expect(jest.mocked(createAudioPlayer).mock.calls).toEqual([
+  expect(jest.mocked(createAudioPlayer).mock.calls.slice(1)).toEqual([
     [null, { keepAudioSessionActive: true }],
   ]);
   expect(strum.mock.calls).toMatchObject([
@@ -41,7 +43,7 @@ test('a chord sounds over the song, in its tuning, from a single file', async ()
 
   await press('Close');
   await press('Circle', 'radio');
-  expect(song.status.playing).toBe(true);
+  expect(song.playing).toBe(true);
 });
 
 test('a chord that cannot be played says so, until one can', async () => {

@@ -115,13 +115,3 @@ class AudioRecorder {
 export const AudioModule = { AudioRecorder };
 
 export const RecordingPresets = { HIGH_QUALITY: { extension: '.m4a', ios: {}, android: {} } };
-
-export function createAudioPlayer({ uri }) {
-  const duration = playableSec.get(uri);
-  const status = duration === undefined ? { error: 'Cannot open' } : { isLoaded: true, duration };
-  return {
-    addListener: (_name, listener) => setTimeout(() => listener(status), NATIVE_CALL_MS),
-    remove() {},
-    release() {},
-  };
-}

@@ -10,14 +10,10 @@ import { Touchable } from '@/components/Touchable';
 import { describeBpm } from '@/features/analyses/describeAnalysis';
 
 import type { EditorProps } from './EditorProps';
+import { SCALINGS } from './tempoInput';
 import { useTempoDraft } from './useTempoDraft';
 
-const SCALINGS = [
-  { label: '÷2', spoken: 'Halve the tempo', factor: 0.5 },
-  { label: '×2', spoken: 'Double the tempo', factor: 2 },
-];
-
-/** Closing the sheet keeps a valid tempo too: Result can undo it. */
+/** Only Done keeps the draft. */
 export function TempoSheet({ analysis, onClose }: EditorProps): ReactElement {
   const draft = useTempoDraft(analysis);
   const finish = (): void => void (draft.save() && onClose());
@@ -26,10 +22,7 @@ export function TempoSheet({ analysis, onClose }: EditorProps): ReactElement {
       title="Tempo"
       footer={<Button label="Done" onPress={finish} />}
       subtitle={`Detected: ${describeBpm(analysis.bpm)}`}
-      onClose={() => {
-        draft.save();
-        onClose();
-      }}
+      onClose={onClose}
     >
       <Card className="gap-3">
         <TextField
@@ -41,12 +34,12 @@ export function TempoSheet({ analysis, onClose }: EditorProps): ReactElement {
           onChangeText={draft.type}
           onSubmitEditing={finish}
         />
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           {SCALINGS.map(({ label, spoken, factor }) => (
             <Button
               key={label}
               kind="tinted"
-              className="flex-1"
+              className="grow"
               label={label}
               aria-label={spoken}
               disabled={!draft.canScale(factor)}

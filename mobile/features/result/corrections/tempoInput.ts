@@ -1,5 +1,12 @@
 import { bpmSchema } from '@key-and-tempo/contract';
 
+export const SCALINGS = [
+  { label: '÷2', spoken: 'Halve the tempo', factor: 0.5 },
+  { label: '×2/3', spoken: 'Two thirds of the tempo', factor: 2 / 3 },
+  { label: '×3/2', spoken: 'One and a half times the tempo', factor: 3 / 2 },
+  { label: '×2', spoken: 'Double the tempo', factor: 2 },
+];
+
 /** A longer pause than this starts a new count. */
 const LONGEST_BEAT_MS = 3000;
 const TAPS_KEPT = 16;
@@ -7,6 +14,12 @@ const TAPS_KEPT = 16;
 /** Reads a typed tempo to one decimal. Many keypads give a comma for the point. */
 export function parseBpm(text: string): ReturnType<typeof bpmSchema.safeParse> {
   return bpmSchema.safeParse(Math.round(10 * Number(text.replace(',', '.'))) / 10);
+}
+
+/** A stored 44.5 is exactly half of a detected 88.9, so that doubling it gives 88.9 again. */
+export function unroundedBpm(bpm: number | null, detectedBpm: number | null): number | null {
+  const scalings = SCALINGS.map(({ factor }) => (detectedBpm ?? 0) * factor);
+  return scalings.find((scaled) => Number(scaled.toFixed(1)) === bpm) ?? bpm;
 }
 
 export function addTap(taps: number[], timeMs: number): number[] {

@@ -4,7 +4,7 @@ import { saveEdit } from '@/features/analyses/analysisActions';
 import { currentBpm } from '@/features/analyses/describeAnalysis';
 import type { LocalAnalysis } from '@/features/analyses/localAnalysis';
 
-import { addTap, parseBpm, tappedBpm } from './tempoInput';
+import { addTap, parseBpm, tappedBpm, unroundedBpm } from './tempoInput';
 
 interface TempoDraft {
   text: string;
@@ -17,28 +17,38 @@ interface TempoDraft {
   save: () => boolean;
 }
 
+/** Scaling works on the unrounded tempo, so that ÷2 and ×2 undo each other. */
+interface Draft {
+  text: string;
+  exactBpm: number | null;
+}
+
+const draftOf = (bpm: number | null): Draft => ({ text: bpm?.toFixed(1) ?? '', exactBpm: bpm });
+
 export function useTempoDraft(analysis: LocalAnalysis): TempoDraft {
-  const [text, setText] = useState(currentBpm(analysis)?.toFixed(1) ?? '');
+  const [{ text, exactBpm }, setDraft] = useState(() =>
+    draftOf(unroundedBpm(currentBpm(analysis), analysis.bpm)),
+  );
   const [error, setError] = useState<string | null>(null);
   const taps = useRef<number[]>([]);
   const draft = parseBpm(text);
-  const scaled = (factor: number): string => ((draft.data ?? 0) * factor).toFixed(1);
+  const scaled = (factor: number): Draft => draftOf((exactBpm ?? draft.data ?? 0) * factor);
 
-  function type(typed: string): void {
-    setText(typed);
+  function change(next: Draft): void {
+    setDraft(next);
     setError(null);
   }
 
   return {
     text,
     error,
-    type,
-    canScale: (factor) => parseBpm(scaled(factor)).success,
-    scale: (factor) => type(scaled(factor)),
+    type: (typed) => change({ text: typed, exactBpm: null }),
+    canScale: (factor) => parseBpm(scaled(factor).text).success,
+    scale: (factor) => change(scaled(factor)),
     tap() {
       taps.current = addTap(taps.current, performance.now());
       const bpm = tappedBpm(taps.current);
-      if (bpm) type(bpm.toFixed(1));
+      if (bpm) change(draftOf(bpm));
     },
     save() {
       if (!draft.success) setError(draft.error.issues[0].message);

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+
+import { usePlayback, usePlaybackControls } from './PlaybackProvider';
+import { MAX_SPEED, MIN_SPEED, rateOf } from './playbackState';
+
+const STEP = 0.05;
+const PRESETS = [0.5, 0.75, 1];
+
+const percent = (rate: number): string => `${Math.round(100 * rate)}%`;
+
+interface SpeedButtonProps {
+  isOpen: boolean;
+  onPress: () => void;
+}
+
+export function SpeedButton({ isOpen, onPress }: SpeedButtonProps): ReactElement {
+  const rate = usePlayback(rateOf);
+  const semitones = usePlayback((state) => state.semitones);
+  const isChanged = rate !== 1;
+  return (
+    <Touchable
+      aria-label={`Speed, ${percent(rate)}${semitones ? ', transposed' : ''}`}
+      aria-expanded={isOpen}
+      className={`min-w-13 items-center justify-center rounded-full border px-1 ${isChanged ? 'bg-accent-tint' : 'bg-inset'} ${isOpen ? 'border-accent' : 'border-transparent'}`}
+      onPress={onPress}
+    >
+      <Text tabular variant="section" tone={isChanged ? 'accent' : 'ink'}>
+        {percent(rate)}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Slower, three speeds and faster. It sits above the player, so the chart stays in view. */
+export function SpeedStrip(): ReactElement {
+  const { setSpeed } = usePlaybackControls();
+  const speed = usePlayback((state) => state.speed);
+  const rate = usePlayback(rateOf);
+  return (
+    <View className="flex-row items-center gap-2 pb-2">
+      <IconButton
+        icon="subtract"
+        label="Slower"
+        disabled={speed <= MIN_SPEED}
+        onPress={() => setSpeed(speed - STEP)}
+      />
+      <View role="radiogroup" aria-label="Speed" className="flex-1 flex-row flex-wrap gap-1">
+        {PRESETS.map((preset) => (
+          <Touchable
+            key={preset}
+            role="radio"
+            aria-checked={preset === rate}
+            className={`grow items-center justify-center rounded-full px-1 ${preset === rate ? 'bg-accent-fill' : 'bg-inset'}`}
+            onPress={() => setSpeed(preset)}
+          >
+            <Text variant="label" tone={preset === rate ? 'on-fill' : 'ink'}>
+              {percent(preset)}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+      <IconButton
+        icon="add"
+        label="Faster"
+        disabled={speed >= MAX_SPEED}
+        onPress={() => setSpeed(speed + STEP)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,91 @@
+import { act, fireEvent } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { useIsForeground } from '@/features/core/foreground';
+
+import { players } from '../support/fakeAudioPlayer';
+import { playableSec } from '../support/fakeAudioRecorder';
+import { passTime, press, screen } from '../support/renderApp';
+import { drag, openSong, slider, song, SONG_URI } from './openSong';
+
+const CANNOT_PLAY = 'This device couldn’t play this OGG file. Analysis is not affected.';
+
+const isAnySounding = () => players.some(({ playing }) => playing);
+
+async function systemDoes(action: 'systemPause' | 'systemResume' | 'fail') {
+  act(() => players.forEach((player) => player[action]()));
+  await passTime(0);
+}
+
+afterEach(() => {
+  Platform.OS = 'ios';
+  playableSec.clear();
+});
+
+test('a file that this phone cannot play says so, and keeps saying so', async () => {
+  playableSec.set(SONG_URI, NaN);
+  await openSong({ format: 'ogg' });
+  await passTime(2000);
+  expect(screen.getByText(CANNOT_PLAY)).toBeOnTheScreen();
+  await press('Play');
+  await passTime(2000);
+  expect(screen.getByText(CANNOT_PLAY)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
+});
+
+test('after an error, Play loads the source again and goes on from the same place', async () => {
+  await openSong({ format: 'ogg' });
+  await press('Play');
+  await passTime(7500);
+  await systemDoes('fail');
+  expect(screen.getByText(CANNOT_PLAY)).toBeOnTheScreen();
+  await press('Play');
+  expect(song().playing).toBe(true);
+  expect(Math.floor(song().currentTime)).toBeGreaterThanOrEqual(7);
+  expect(screen.queryByText(CANNOT_PLAY)).toBeNull();
+});
+
+test('on iOS, a song that unplugged headphones paused does not restart by itself', async () => {
+  await openSong();
+  await press('Play');
+  await passTime(3500);
+  await systemDoes('systemPause');
+  await systemDoes('systemResume');
+  expect(isAnySounding()).toBe(false);
+  await press('Play');
+  expect(Math.floor(song().currentTime)).toBeGreaterThanOrEqual(3);
+});
+
+test('leaving the app stops the song, even if the player’s own report comes too late', async () => {
+  await openSong();
+  await press('Play');
+  act(() => {
+    song().systemPause();
+    useIsForeground.setState(false, true);
+  });
+  act(() => {
+    players.forEach((player) => player.systemResume());
+    useIsForeground.setState(true, true);
+  });
+  await passTime(0);
+  expect(isAnySounding()).toBe(false);
+});
+
+test('on Android, a seek after the end does not start playback', async () => {
+  Platform.OS = 'android';
+  await openSong();
+  await drag('Position', 179);
+  await press('Play');
+  await passTime(2000);
+  await drag('Position', 30);
+  expect(isAnySounding()).toBe(false);
+  expect(slider()).toHaveAccessibilityValue({ text: '0:30 of 3:00' });
+});
+
+test('VoiceOver can move the seek bar', async () => {
+  await openSong();
+  // iOS takes its traits from `role` when there is one, and has none for "slider".
+  expect(slider().props.role).toBeUndefined();
+  fireEvent(slider(), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  expect(slider()).toHaveAccessibilityValue({ text: '0:05 of 3:00' });
+});
