@@ -3,6 +3,7 @@ import '@/theme/global.css';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { TapShield } from '@/components/tapGuard';
 import { startCrashReports } from '@/features/core/crashReports';
 import { AppProviders } from '@/providers/AppProviders';
 
@@ -14,6 +15,7 @@ export default function RootLayout(): ReactElement {
   return (
     <AppProviders>
       <Stack screenOptions={{ headerShown: false }} />
+      <TapShield />
     </AppProviders>
   );
 }

@@ -40,6 +40,7 @@ export function Button({
       className={`flex-row items-center justify-center gap-2 rounded-control px-4 py-3.5 ${fill} ${className}`}
       disabled={disabled || busy}
       aria-busy={busy}
+      meaning={label}
       {...props}
     >
       {busy && <ActivityIndicator aria-hidden color={colors[tone]} />}

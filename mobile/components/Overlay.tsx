@@ -3,6 +3,8 @@ import { KeyboardAvoidingView, Modal, Pressable } from 'react-native';
 
 import { ThemeScope, useTheme } from '@/theme/ThemeScope';
 
+import { guardPress, TapShield } from './tapGuard';
+
 interface OverlayProps {
   label: string;
   /** Places the content in the window. */
@@ -32,10 +34,11 @@ export function Overlay(props: OverlayProps): ReactElement {
             aria-hidden
             tabIndex={-1}
             className="absolute inset-0 bg-scrim"
-            onPress={props.onPressOutside}
+            onPress={guardPress(props.onPressOutside)}
           />
           {props.children}
         </KeyboardAvoidingView>
+        <TapShield />
       </ThemeScope>
     </Modal>
   );

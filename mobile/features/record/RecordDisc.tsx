@@ -25,11 +25,13 @@ export function RecordDisc({ isTaking, disabled, onPress }: RecordDiscProps): Re
   const { paddingBottom, paddingRight } = usePagePadding();
   const isBeside = useIsLandscapePhone();
   if (!useIsFocused()) return null;
+  const label = isTaking ? 'Stop recording' : 'Start recording';
   return (
     <>
       {!isBeside && <EdgeFade edge="bottom" height={paddingBottom + DISC_CLEARANCE} />}
       <Touchable
-        aria-label={isTaking ? 'Stop recording' : 'Start recording'}
+        aria-label={label}
+        meaning={label}
         className={`absolute h-22 w-22 items-center justify-center self-center rounded-full ${isTaking ? 'bg-danger-fill' : 'bg-accent-fill'}`}
         style={[
           { bottom: paddingBottom, boxShadow: shadows.bar },
