@@ -8,7 +8,7 @@ import {
 import type { Analyzer } from '../../dsp/analyzer';
 import { decodeAudio, type Header, scanLength, secondsIn } from './decoder';
 import { analyzeExcerpts, type Job } from './excerpts';
-import { inspectSource } from './source';
+import { inspectSource, type Source } from './source';
 
 export interface Measurement extends Findings {
   durationSec: number;
@@ -21,6 +21,8 @@ export type Outcome = Measurement | 'decode_error' | 'too_short';
 
 /** Encoders pad the end, which must not tip exactly 20 minutes into excerpts. */
 const LONGEST_WHOLE_SEC = MAX_ANALYZED_SEC + 0.5;
+/** A browser's WebM states no length. From this size, a scan is quicker than finding it too long. */
+const SCAN_FIRST_BYTES = 20 * 1024 ** 2;
 /** Noise can pass for a few frames of MP3, with errors around them. */
 const STRAY_FRAMES_SEC = 1;
 
@@ -39,7 +41,10 @@ async function scoped<Result>(
   return work(scope.signal).finally(() => scope.abort());
 }
 
-/** Gives up, and resolves to the header, once the audio proves too long or its header says so. */
+const seemsLong = ({ seconds }: Header, { sizeBytes }: Source): boolean =>
+  seconds > LONGEST_WHOLE_SEC || (seconds === 0 && sizeBytes > SCAN_FIRST_BYTES);
+
+/** Gives up, and resolves to the header, once the audio proves too long or seems so by its header. */
 async function analyzeWhole(
   job: Job,
   trustHeader: boolean,
@@ -54,7 +59,7 @@ async function analyzeWhole(
     seconds += secondsIn(block);
     if (seconds < MIN_DURATION_SEC) continue;
     header ??= decoding.header();
-    if (Math.max(seconds, trustHeader ? header.seconds : 0) > LONGEST_WHOLE_SEC) {
+    if (seconds > LONGEST_WHOLE_SEC || (trustHeader && seemsLong(header, job.source))) {
       return { ...header, seconds: Math.max(seconds, header.seconds) };
     }
   }
@@ -71,8 +76,8 @@ async function analyzeWhole(
  * dropped if the scan proves the header wrong.
  */
 async function scanBesideExcerpts(job: Job, header: Header, signal: AbortSignal) {
-  const excerpts = analyzeExcerpts(job, header, signal);
-  excerpts.catch(() => {});
+  const excerpts = header.seconds > LONGEST_WHOLE_SEC ? analyzeExcerpts(job, header, signal) : null;
+  excerpts?.catch(() => {});
   const seconds = await scanLength(job.source, signal);
   const headerHolds = seconds > LONGEST_WHOLE_SEC && Math.abs(seconds / header.seconds - 1) < 0.01;
   return { seconds, findings: headerHolds ? await excerpts : null };
