@@ -2,8 +2,16 @@ import { standInServer } from './standInServer';
 
 // Stands in for expo-file-system, with the behaviour of its Swift and Kotlin source.
 
-/** Sizes by URI. */
-export const disk = { files: new Map<string, number>(), isFull: false };
+export const disk = {
+  /** Sizes by URI. */
+  files: new Map<string, number>(),
+  /** What was last written to a URI. */
+  contents: new Map<string, string | Uint8Array>(),
+  isFull: false,
+};
+
+/** Android asks such a provider's pipe for its size, copies that many bytes, and reports success. */
+export const CLOUD_PROVIDER = 'content://cloud';
 
 const join = (parts) => parts.map((part) => (part.uri ?? part).replace(/\/$/, '')).join('/');
 const folders = new Set(['file:///document', 'file:///cache']);
@@ -27,6 +35,11 @@ export class Directory {
   create() {
     folders.add(this.uri);
   }
+  delete() {
+    if (!this.exists) throw new Error('The folder does not exist');
+    for (const uri of this.descendants()) disk.files.delete(uri);
+    folders.delete(this.uri);
+  }
   list() {
     if (!this.exists) throw new Error('The folder does not exist');
     const children = this.descendants().map((uri) => uri.slice(this.uri.length + 1).split('/')[0]);
@@ -45,6 +58,14 @@ export const Paths = {
 };
 
 export class File {
+  /** Rejects for an HTTP error, unlike `upload`. */
+  static async downloadFileAsync(url, destination, { headers, signal }) {
+    const response = await fetch(url, { method: 'GET', headers, signal });
+    if (response.status >= 300) throw new Error(`Unable to download: status ${response.status}`);
+    destination.write(await response.text());
+    return destination;
+  }
+
   uri: string;
   constructor(...parts) {
     this.uri = join(parts);
@@ -64,13 +85,15 @@ export class File {
   write(content) {
     if (disk.isFull) throw new Error('No space left on device');
     disk.files.set(this.uri, content.length);
+    disk.contents.set(this.uri, content);
   }
   delete() {
     if (!disk.files.delete(this.uri)) throw new Error('The file does not exist');
   }
   async copy(destination) {
     this.checkRelocation(destination);
-    disk.files.set(destination.uri, disk.isFull ? this.size / 2 : this.size);
+    const size = this.uri.startsWith(CLOUD_PROVIDER) ? 0 : this.size;
+    disk.files.set(destination.uri, disk.isFull ? size / 2 : size);
     if (disk.isFull) throw new Error('No space left on device');
   }
   async move(destination) {
