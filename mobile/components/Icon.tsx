@@ -33,6 +33,7 @@ const SYMBOLS = {
   signOut: ['rectangle.portrait.and.arrow.right', 'logout'],
   skipBack: ['gobackward.10', 'replay_10'],
   skipForward: ['goforward.10', 'forward_10'],
+  sort: ['arrow.up.arrow.down', 'swap_vert'],
   sound: ['speaker.wave.2', 'volume_up'],
   storage: ['internaldrive', 'hard_drive'],
   subtract: ['minus', 'remove'],

@@ -1,7 +1,10 @@
 import { MIN_DURATION_SEC, refuseFile } from '@key-and-tempo/contract';
 
-import type { LocalAnalysis } from '@/features/analyses/localAnalysis';
-import type { FailureCode } from '@/features/analyses/localAnalysis';
+import {
+  type FailureCode,
+  isFaultOfFile,
+  type LocalAnalysis,
+} from '@/features/analyses/localAnalysis';
 
 export interface Failure {
   headline: string;
@@ -58,4 +61,9 @@ export function describeFailure({ errorCode, fileName }: LocalAnalysis): Failure
     return refuseFile(errorCode, fileName);
   }
   return FAILURES[errorCode ?? ''] ?? SERVER_FAULT;
+}
+
+/** Whether a row without a result has any hope in being sent again. */
+export function canRetry({ status, errorCode }: LocalAnalysis): boolean {
+  return status !== 'done' && errorCode !== 'audio_missing' && !isFaultOfFile(errorCode);
 }

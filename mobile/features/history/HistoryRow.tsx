@@ -1,18 +1,22 @@
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { Separator } from '@/components/Group';
-import { Icon } from '@/components/Icon';
+import { Icon, type IconName } from '@/components/Icon';
+import { ListCell } from '@/components/layout/ListPage';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { deleteAnalysis } from '@/features/analyses/analysisActions';
+import type { LocalAnalysis } from '@/features/analyses/localAnalysis';
 import { retryAnalysis, useJobs } from '@/features/analyses/pipeline';
+import { canRetry, describeFailure } from '@/features/analyze/failures';
+import { Findings, WheelBadge } from '@/features/analyze/Findings';
 import { useIsOffline } from '@/features/core/network';
 
 import type { AnalysisItem } from './historyItems';
-import { RowSummary } from './RowSummary';
 import { SwipeToDelete } from './SwipeToDelete';
 
 const SOURCES = {
@@ -20,61 +24,94 @@ const SOURCES = {
   record: { icon: 'microphone', label: 'Recording' },
 } as const;
 
+const WHEREABOUTS: Record<LocalAnalysis['syncState'], { icon: IconName; label: string }> = {
+  local: { icon: 'device', label: 'On this device' },
+  dirty: { icon: 'sync', label: 'Waiting to sync' },
+  synced: { icon: 'synced', label: 'Synced' },
+};
+
 const ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
-export const HistoryRow = memo(function HistoryRow(item: AnalysisItem): ReactElement {
-  const { analysis, heading, isLast } = item;
+const HistoryRow = memo(function HistoryRow(item: AnalysisItem): ReactElement {
+  const { analysis, group, remark, isFirst, isLast } = item;
   const { id, title, status, sourceType } = analysis;
   const isWorking = useJobs((jobs) => id in jobs);
   const isOffline = useIsOffline();
-  const hasFailed = status !== 'done' && !isWorking;
   const source = SOURCES[sourceType];
   const remove = (): Promise<boolean> => deleteAnalysis(analysis);
-  const corners = `${heading ? 'rounded-t-card' : ''} ${isLast ? 'rounded-b-card' : ''}`;
 
   return (
-    <View className="w-full max-w-[640px] self-center">
-      {heading && (
-        <Text role="heading" aria-level={2} variant="section" tone="faint" className="p-4 pb-2">
-          {heading}
-        </Text>
-      )}
-      <View className={`overflow-hidden bg-card ${corners}`}>
-        {!heading && <Separator />}
-        <SwipeToDelete rowId={id} onDelete={remove}>
-          {(isSwiped) => (
-            <View className="bg-card">
-              <Touchable
-                testID="history-row"
-                className="flex-row items-center gap-3 px-4 py-3"
-                accessibilityActions={ACTIONS}
-                onAccessibilityAction={remove}
-                onPress={() => !isSwiped && router.navigate(`/result/${id}`)}
-              >
-                <View role="img" aria-label={source.label}>
-                  <Icon name={source.icon} color="gold" />
-                </View>
-                <View className="flex-1 gap-0.5">
-                  <Text variant="row" numberOfLines={2}>
-                    {title}
+    <ListCell heading={group} isFirst={isFirst} isLast={isLast}>
+      <SwipeToDelete rowId={id} onDelete={remove}>
+        {(isSwiped) => (
+          <View className="bg-card">
+            <Touchable
+              testID="history-row"
+              className="flex-row items-center gap-3 px-4 py-3"
+              accessibilityActions={ACTIONS}
+              onAccessibilityAction={remove}
+              onPress={() => !isSwiped && router.navigate(`/result/${id}`)}
+            >
+              <View role="img" aria-label={source.label}>
+                <Icon name={source.icon} color="gold" />
+              </View>
+              <View className="flex-1 gap-0.5">
+                <Text variant="row" numberOfLines={2}>
+                  {title}
+                </Text>
+                {status === 'done' ? (
+                  <Findings analysis={analysis} />
+                ) : (
+                  <Text variant="subtitle" tone={isWorking ? 'accent' : 'danger'}>
+                    {isWorking ? 'Analyzing…' : describeFailure(analysis).headline}
                   </Text>
-                  <RowSummary analysis={analysis} isWorking={isWorking} />
-                </View>
-                <Icon name="forward" size={18} color="faint" />
-              </Touchable>
-              {hasFailed && (
-                <Button
-                  kind="tinted"
-                  label="Retry"
-                  className="mx-4 mb-3"
-                  disabled={isOffline}
-                  onPress={() => !isSwiped && retryAnalysis(id)}
-                />
-              )}
-            </View>
-          )}
-        </SwipeToDelete>
+                )}
+                {remark ? (
+                  <Text variant="detail" tone="faint">
+                    {remark}
+                  </Text>
+                ) : (
+                  <DateAndPlace analysis={analysis} />
+                )}
+              </View>
+              <WheelBadge analysis={analysis} />
+            </Touchable>
+            {!isWorking && canRetry(analysis) && (
+              <Button
+                kind="tinted"
+                label="Retry"
+                className="mx-4 mb-3"
+                disabled={isOffline}
+                onPress={() => !isSwiped && retryAnalysis(id)}
+              />
+            )}
+          </View>
+        )}
+      </SwipeToDelete>
+    </ListCell>
+  );
+});
+
+function DateAndPlace({ analysis }: { analysis: LocalAnalysis }): ReactElement {
+  const { createdAt } = analysis;
+  const { icon, label } = WHEREABOUTS[analysis.status === 'done' ? analysis.syncState : 'local'];
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-2">
+      <Text variant="detail" tone="faint">
+        {format(createdAt, isThisYear(createdAt) ? 'MMM d, p' : 'PP')}
+      </Text>
+      <View className="shrink flex-row items-center gap-1">
+        <Icon name={icon} size={14} color="faint" />
+        <Text variant="detail" tone="faint" className="shrink">
+          {label}
+        </Text>
       </View>
     </View>
   );
-});
+}
+
+/** How a `ListPage` draws and tells apart analyses. */
+export const ANALYSIS_ROWS = {
+  renderItem: ({ item }: { item: AnalysisItem }): ReactElement => <HistoryRow {...item} />,
+  keyExtractor: ({ analysis }: AnalysisItem): string => analysis.id,
+};

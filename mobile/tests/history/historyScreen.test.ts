@@ -1,9 +1,9 @@
-import { act, fireEvent } from '@testing-library/react-native';
+import { act, fireEvent, within } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { analysisStore } from '@/features/analyses/analysisStore';
 import { useIsForeground } from '@/features/core/foreground';
-import { historyItems } from '@/features/history/historyItems';
+import { asItems, sortAnalyses } from '@/features/history/historyItems';
 
 import { disk } from '../support/fakeFileSystem';
 import { setConnected } from '../support/fakeNetwork';
@@ -30,12 +30,54 @@ test('rows are newest first, with key, tempo, corrections and where they are sto
   expect(screen).toHavePathname(`/result/${newer.id}`);
 });
 
+test('a row shows its wheel code, and a doubtful key is marked until it is corrected', async () => {
+  const doubtful = sampleAnalysis({ keyConfidence: 0.29 });
+  await renderApp('/history', [sampleAnalysis({ keyConfidence: 0.3 }), doubtful]);
+  expect(rows()[0]).toHaveTextContent(/BPM(?!Low).*8A$/);
+  expect(rows()[1]).toHaveTextContent(/BPMLow confidence.*8A\?$/);
+  await act(() => analysisStore.edit(doubtful.id, { keyOverride: { tonic: 0, mode: 'major' } }));
+  expect(rows()[1]).toHaveTextContent(/BPMKey set by you.*8B$/);
+});
+
+test('search narrows the list and its count, and sorting keeps the search', async () => {
+  const songs = [
+    sampleAnalysis({ title: 'Slow', bpm: 90 }),
+    sampleAnalysis({ title: 'Bright', keyTonic: 0, keyMode: 'major' }),
+    sampleAnalysis({ title: 'Fast', bpm: 140 }),
+  ];
+  await renderApp('/history', songs);
+  const titles = () =>
+    rows().map((row) => within(row).getByText(/^(Slow|Bright|Fast)$/).children[0]);
+  fireEvent.changeText(screen.getByRole('searchbox'), 'a minor');
+  expect(titles()).toEqual(['Fast', 'Slow']);
+  expect(screen.getByText('2 of 3 analyses')).toBeOnTheScreen();
+  await press('Sort');
+  await press('Tempo');
+  expect(titles().sort()).toEqual(['Fast', 'Slow']);
+  expect(screen.getByRole('heading', { name: '90–99 BPM' })).toBeOnTheScreen();
+
+  fireEvent.changeText(screen.getByRole('searchbox'), 'polka');
+  expect(screen.getByText('Nothing found')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Export/ })).toBeDisabled();
+  await press('Clear search');
+  expect(rows()).toHaveLength(3);
+});
+
+test.each(['too_short', 'decode_error', 'too_large', 'audio_missing'])(
+  'a row that failed with %s offers no Retry',
+  async (errorCode) => {
+    await renderApp('/history', [sampleAnalysis({ status: 'failed', errorCode })]);
+    expect(rows()).toHaveLength(1);
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  },
+);
+
 test('rows are grouped by local date', () => {
   const on = (month, day, hour) =>
     sampleAnalysis({ createdAt: new Date(2027, month, day, hour).toISOString() });
   const analyses = [on(1, 1, 9), on(2, 20, 0), on(2, 19, 23), on(2, 13, 0), on(2, 12, 23)];
-  const items = historyItems([...analyses, on(2, 21, 9)], +new Date(2027, 2, 20));
-  expect(items.map(({ heading, isLast }) => [heading, isLast])).toEqual([
+  const items = asItems(sortAnalyses([...analyses, on(2, 21, 9)], 'date', +new Date(2027, 2, 20)));
+  expect(items.map(({ group, isFirst, isLast }) => [isFirst ? group : null, isLast])).toEqual([
     ['Today', false],
     [null, true],
     ['Yesterday', true],
