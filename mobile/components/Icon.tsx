@@ -16,6 +16,7 @@ const SYMBOLS = {
   delete: ['trash', 'delete'],
   device: ['iphone', 'smartphone'],
   edit: ['pencil', 'edit'],
+  expand: ['chevron.down', 'expand_more'],
   file: ['music.note', 'music_note'],
   forward: ['chevron.right', 'chevron_right'],
   history: ['clock', 'history'],
