@@ -20,6 +20,10 @@ const settingsSchema = z
       .string()
       .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
       .optional(),
+    S3_BUCKET: z.string().optional(),
+    S3_ENDPOINT: z
+      .url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' })
+      .optional(),
     APP_ENV: z
       .enum(['development', 'production'], 'must be development or production')
       .default('development'),
@@ -42,22 +46,40 @@ const settingsSchema = z
   .refine((settings) => settings.MAIL_FROM || !settings.SMTP_URL, {
     path: ['MAIL_FROM'],
     error: 'is needed with SMTP_URL',
+  })
+  .refine((settings) => settings.S3_BUCKET || !settings.S3_ENDPOINT, {
+    path: ['S3_BUCKET'],
+    error: 'is needed with S3_ENDPOINT',
   });
 
 /** Bounds that keep the server responsive. They are not settings. */
 const LIMITS = {
   /** An analysis keeps two cores busy, one with ffmpeg. */
   workers: Math.max(2, Math.min(Math.floor(availableParallelism() / 2), 4)),
-  waitingAnalyses: 20,
+  // Places of these three kinds are shared out by `createPlaces`: one client gets half at most.
+  analysesInFlight: 44,
   uploadsInFlight: 64,
+  downloadsInFlight: 512,
   /** From the last byte, and under the 60 s after which the app gives up. */
   answerMs: 50_000,
   /** A connection that is silent for this long is closed. */
   stallMs: 65_000,
+  /** So is one whose request grows by less than this in that time. */
+  progressBytes: 64 * 1024,
   /** The longest that an upload may take, however steadily it arrives. */
   requestMs: 60 * 60_000,
   /** How much of a refused request is read so that its sender gets to see the answer. */
   drainBytes: 1024 ** 3,
+
+  accountRecords: 100_000,
+  /** Records and tombstones together. */
+  accountIds: 250_000,
+  /** As stored, which is compressed. */
+  accountTimelineBytes: 1024 ** 3,
+  /** Lets a first sync of 50,000 records and their timelines through without a pause. */
+  accountWritesPerHour: 120_000,
+  /** How many overwritten `changedAt` values an account keeps, so that devices notice a restore. */
+  rememberedChanges: 10_000,
 };
 
 export type Limits = typeof LIMITS;
@@ -67,6 +89,7 @@ export interface Config {
   host: string;
   dataDir: string;
   databaseUrl?: string;
+  s3?: { bucket: string; endpoint?: string };
   mail?: { smtpUrl: string; from: string };
   rateLimitPerMinute: number;
   trustProxy?: string;
@@ -87,16 +110,17 @@ export function readConfig(env: Record<string, string | undefined>): Config {
     throw new Error(`${[...new Set(faults)].join('; ')}.`);
   }
   const settings = parsed.data;
-  const { SMTP_URL: smtpUrl, MAIL_FROM: from } = settings;
+  const { SMTP_URL: smtpUrl, MAIL_FROM: from, S3_BUCKET: bucket } = settings;
   return {
     port: settings.PORT,
     host: settings.HOST,
     dataDir: resolve(settings.DATA_DIR),
     databaseUrl: settings.DATABASE_URL,
+    s3: bucket ? { bucket, endpoint: settings.S3_ENDPOINT } : undefined,
     mail: smtpUrl && from ? { smtpUrl, from } : undefined,
     rateLimitPerMinute: settings.RATE_LIMIT_PER_MINUTE,
     trustProxy: settings.TRUST_PROXY,
-    accountAudioBytes: settings.ACCOUNT_AUDIO_MB * 1024 ** 2,
+    accountAudioBytes: Math.floor(settings.ACCOUNT_AUDIO_MB * 1024 ** 2),
     webDir: settings.WEB_DIR && resolve(settings.WEB_DIR),
     logLevel: 'warn',
     limits: LIMITS,

@@ -6,6 +6,7 @@ import {
   Kysely,
   Migrator,
   PostgresDialect,
+  sql,
   SqliteDialect,
 } from 'kysely';
 
@@ -13,13 +14,18 @@ import { MIGRATIONS } from '../models/migrations';
 import type { Database, Tables } from '../models/tables';
 import type { Config } from './config';
 
+export const SQLITE_FILE = 'database.sqlite';
+const BUSY_TIMEOUT = 'pragma busy_timeout = 5000;';
+
+export type DatabasePlace = Pick<Config, 'databaseUrl' | 'dataDir'>;
+
 // Each driver is loaded only when it is used, to keep the server small.
 
 async function sqliteDialect(dataDir: string): Promise<Dialect> {
   const { default: Sqlite } = await import('libsql');
-  const database = new Sqlite(join(dataDir, 'database.sqlite'));
+  const database = new Sqlite(join(dataDir, SQLITE_FILE));
   database.exec(`
-    pragma busy_timeout = 5000;
+    ${BUSY_TIMEOUT}
     pragma journal_mode = wal;
     pragma synchronous = full;
     pragma foreign_keys = on;
@@ -34,6 +40,7 @@ async function postgresDialect(connectionString: string): Promise<Dialect> {
   bigintsAsNumbers.setTypeParser(types.builtins.INT8, Number);
   const pool = new Pool({
     connectionString,
+    max: 20,
     types: bigintsAsNumbers,
     connectionTimeoutMillis: 10_000,
   });
@@ -43,7 +50,7 @@ async function postgresDialect(connectionString: string): Promise<Dialect> {
 }
 
 /** Connects to PostgreSQL if it is set, else to SQLite, and brings the tables up to date. */
-export async function openDatabase({ databaseUrl, dataDir }: Config): Promise<Database> {
+export async function openDatabase({ databaseUrl, dataDir }: DatabasePlace): Promise<Database> {
   const dialect = await (databaseUrl ? postgresDialect(databaseUrl) : sqliteDialect(dataDir));
   const db = new Kysely<Tables>({ dialect });
   const provider = { getMigrations: async () => MIGRATIONS };
@@ -54,4 +61,14 @@ export async function openDatabase({ databaseUrl, dataDir }: Config): Promise<Da
     throw new Error(`the database cannot be opened (${message || code}).`, { cause: error });
   }
   return db.withPlugin(new CamelCasePlugin());
+}
+
+/** SQLite's log holds earlier copies of erased rows. This empties it, unless a backup is reading. */
+export async function emptySqliteLog(db: Database): Promise<void> {
+  await db.connection().execute(async (connection) => {
+    await sql`pragma busy_timeout = 0`.execute(connection);
+    await sql`pragma wal_checkpoint(truncate)`
+      .execute(connection)
+      .finally(() => sql.raw(BUSY_TIMEOUT).execute(connection));
+  });
 }

@@ -21,6 +21,11 @@ export function serverBusy(cause?: unknown): CodedError {
   });
 }
 
+export const signInAgain = (): CodedError => new CodedError('unauthorized', 'Sign in again.');
+
+/** Tells the operator of a fault that no request fails for. */
+export type ReportFault = (error: unknown, what: string) => void;
+
 /** The code that Node and the database drivers put on their errors. */
 export function systemCode(error: unknown): string | undefined {
   return (error as NodeJS.ErrnoException | undefined)?.code;

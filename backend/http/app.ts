@@ -1,5 +1,8 @@
 import multipart from '@fastify/multipart';
-import rateLimit from '@fastify/rate-limit';
+import rateLimit, {
+  type FastifyRateLimitStore,
+  type FastifyRateLimitStoreCtor,
+} from '@fastify/rate-limit';
 import staticFiles from '@fastify/static';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance } from 'fastify';
@@ -8,10 +11,12 @@ import { z } from 'zod';
 
 import type { Config } from '../core/config';
 import { CodedError } from '../core/errors';
-import { drain } from './drain';
-import { replyWithError } from './errorReplies';
+import type { Health } from '../services/health';
+import type { RateCounts } from '../services/rateCounts';
+import { answersWith, replyWithError } from './errorReplies';
+import { drain, requireProgress } from './requestBodies';
 
-const API_PATH = /^\/(analyses|auth|health|openapi\.json)([/?]|$)/;
+const API_PATH = /^\/(account|analyses|auth|health|openapi\.json)([/?]|$)/;
 
 function createFastify({ trustProxy, logLevel, limits }: Config): FastifyInstance {
   try {
@@ -40,9 +45,22 @@ function allowEmptyJson(app: FastifyInstance): void {
   );
 }
 
-/** The HTTP server with everything but the modules' routes. */
-export async function createApp(config: Config): Promise<FastifyInstance> {
-  const { webDir, dataDir, limits } = config;
+function storeFor(counts: RateCounts): FastifyRateLimitStoreCtor {
+  return class implements FastifyRateLimitStore {
+    incr: FastifyRateLimitStore['incr'] = (key, done, windowMs, most) =>
+      void counts
+        .add(key, windowMs, most)
+        .then(({ count, leftMs }) => done(null, { current: count, ttl: leftMs }), done);
+    child = () => this;
+  };
+}
+
+/** The HTTP server without the modules' routes. Without `sharedCounts` it counts in memory. */
+export async function createApp(
+  config: Config,
+  sharedCounts?: RateCounts,
+): Promise<FastifyInstance> {
+  const { webDir, limits } = config;
   const app = createFastify(config);
   app.setValidatorCompiler(validatorCompiler);
   // Response schemas document the API. Checking against them could lock an account's history.
@@ -51,6 +69,7 @@ export async function createApp(config: Config): Promise<FastifyInstance> {
   app.decorateRequest('accountId', '');
   allowEmptyJson(app);
 
+  app.addHook('onRequest', async ({ raw }) => requireProgress(raw, limits));
   app.addHook('onSend', async (request, reply) => {
     reply.header('x-content-type-options', 'nosniff');
     if (reply.statusCode < 400 || request.raw.complete) return;
@@ -61,19 +80,21 @@ export async function createApp(config: Config): Promise<FastifyInstance> {
   await app.register(rateLimit, {
     global: false,
     max: config.rateLimitPerMinute,
+    store: sharedCounts && storeFor(sharedCounts),
+    // Guests need no database, so they are served while it is down.
+    skipOnError: true,
     errorResponseBuilder: (_request, { after }) =>
       new CodedError('rate_limited', `Too many requests. Try again in ${after}.`),
   });
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Key & Tempo API', version: '1' },
+      info: { title: 'Key & Tempo API', version: '2' },
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     },
     transform: jsonSchemaTransform,
   });
-  // Without a web build this serves nothing, and only lends `sendFile` to the audio route.
-  await app.register(staticFiles, { root: webDir ?? dataDir, serve: Boolean(webDir) });
+  if (webDir) await app.register(staticFiles, { root: webDir });
 
   app.setNotFoundHandler(async ({ method, url, headers }, reply) => {
     const isPageVisit = ['GET', 'HEAD'].includes(method) && headers.accept?.includes('text/html');
@@ -81,11 +102,18 @@ export async function createApp(config: Config): Promise<FastifyInstance> {
     throw new CodedError('not_found', 'There is nothing at this address.');
   });
 
-  const health = {
-    summary: 'Is the server up?',
-    response: { 200: z.object({ status: z.string() }) },
-  };
-  app.get('/health', { schema: health }, async () => ({ status: 'ok' }));
   app.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
   return app;
+}
+
+export function addHealthRoute(app: FastifyInstance, health: Health): void {
+  const schema = {
+    summary: 'Can the server do its work?',
+    response: answersWith(z.object({ status: z.literal('ok') })),
+  };
+  app.get('/health', { schema }, async () => {
+    const down = await health();
+    if (down.length === 0) return { status: 'ok' };
+    throw new CodedError('busy', `Not working: ${down.join(', ')}.`, { retryAfterSec: 5 });
+  });
 }

@@ -1,7 +1,6 @@
-import { createHash, randomUUID } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
-import { lstat, mkdir, readdir, rename, rm } from 'node:fs/promises';
-import { hostname } from 'node:os';
+import { randomUUID } from 'node:crypto';
+import { createReadStream, createWriteStream } from 'node:fs';
+import { lstat, mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
@@ -9,68 +8,49 @@ import { pipeline } from 'node:stream/promises';
 import type { AudioFormat } from '@key-and-tempo/contract';
 
 import type { Limits } from '../core/config';
-import { serverBusy, systemCode } from '../core/errors';
+import { createPlaces } from '../core/fairness';
+import { isAbandoned, THIS_PROCESS } from '../core/processMark';
 
 export interface TempFile {
-  /** Resolves to the number of bytes written. */
+  /** Replaces what the file held, and resolves to the number of bytes written. */
   write(content: Readable): Promise<number>;
+  read(): Readable;
   /** Adds the extension, which ffmpeg takes as a hint, and resolves to the path. */
   nameAs(format: AudioFormat): Promise<string>;
 }
 
 export interface UploadFolder {
-  /** A path that starts with this is spared while the process lives, and swept up after it. */
-  ownPrefix: string;
-  /** Lends a file for as long as `use` runs. Past the limit of uploads it throws `busy`. */
-  withTempFile<Result>(use: (file: TempFile) => Promise<Result>): Promise<Result>;
+  /** Lends a file for as long as `use` runs. Past the client's share of places it throws `busy`. */
+  withTempFile<Result>(client: string, use: (file: TempFile) => Promise<Result>): Promise<Result>;
+  /** Removes what crashed processes left. */
+  sweep(): Promise<void>;
+  /** Rejects unless the disk takes a write. */
+  check(): Promise<void>;
   /** Resolves once every lent file is gone. */
   close(): Promise<void>;
 }
 
-// Nodes may share the folder, so a file's name says which machine and process is using it.
-const MACHINE = createHash('sha256').update(hostname()).digest('hex').slice(0, 12);
-
 /** Also the most that one upload parses at a stretch, while other requests wait. */
 const WRITE_BUFFER_BYTES = 192 * 1024;
-
-function isRunning(pid: number): boolean {
-  try {
-    return process.kill(pid, 0);
-  } catch (error) {
-    return systemCode(error) === 'EPERM';
-  }
-}
-
-function isAbandoned(name: string, modifiedAt: number, limits: Limits): boolean {
-  if (Date.now() - modifiedAt > limits.requestMs) return true;
-  const [machine, pid] = name.split('_');
-  if (machine !== MACHINE) return false;
-  // In a container, the process that crashed had the same id as this one.
-  if (Number(pid) === process.pid) return modifiedAt < performance.timeOrigin;
-  return !isRunning(Number(pid));
-}
-
-async function removeAbandoned(folder: string, limits: Limits): Promise<void> {
-  for (const name of await readdir(folder)) {
-    const path = join(folder, name);
-    const file = await lstat(path).catch(() => null);
-    if (file && isAbandoned(name, file.mtimeMs, limits)) {
-      await rm(path, { force: true, recursive: true });
-    }
-  }
-}
+const TRIAL_WRITE = Buffer.alloc(64 * 1024);
 
 export async function openUploadFolder(folder: string, limits: Limits): Promise<UploadFolder> {
-  await mkdir(folder, { recursive: true, mode: 0o700 });
-  await removeAbandoned(folder, limits);
-  // What another machine left can be told only by its age. A failed sweep is made up by the next.
-  const sweeper = setInterval(() => removeAbandoned(folder, limits).catch(() => {}), 3_600_000);
-  sweeper.unref();
-  const ownPrefix = join(folder, `${MACHINE}_${process.pid}_`);
+  const takePlace = createPlaces(limits.uploadsInFlight);
   const inFlight = new Set<Promise<unknown>>();
+  const newPath = (): string => join(folder, `${THIS_PROCESS}_${randomUUID()}`);
+
+  async function sweep(): Promise<void> {
+    for (const name of await readdir(folder)) {
+      const path = join(folder, name);
+      const file = await lstat(path).catch(() => null);
+      if (file && isAbandoned(name, file.mtimeMs, limits.requestMs)) {
+        await rm(path, { force: true, recursive: true });
+      }
+    }
+  }
 
   async function lend<Result>(use: (file: TempFile) => Promise<Result>): Promise<Result> {
-    let path = ownPrefix + randomUUID();
+    let path = newPath();
     try {
       return await use({
         async write(content) {
@@ -83,6 +63,7 @@ export async function openUploadFolder(folder: string, limits: Limits): Promise<
           await pipeline(content, target).finally(() => closed);
           return target.bytesWritten;
         },
+        read: () => createReadStream(path, { highWaterMark: WRITE_BUFFER_BYTES }),
         async nameAs(format) {
           await rename(path, `${path}.${format}`);
           return (path = `${path}.${format}`);
@@ -93,16 +74,21 @@ export async function openUploadFolder(folder: string, limits: Limits): Promise<
     }
   }
 
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  await sweep();
   return {
-    ownPrefix,
-    async withTempFile(use) {
-      if (inFlight.size >= limits.uploadsInFlight) throw serverBusy();
-      const work = lend(use);
+    sweep,
+    async withTempFile(client, use) {
+      const leave = takePlace(client);
+      const work = lend(use).finally(leave);
       inFlight.add(work);
       return work.finally(() => inFlight.delete(work));
     },
+    async check() {
+      const path = newPath();
+      await writeFile(path, TRIAL_WRITE).finally(() => rm(path, { force: true }));
+    },
     async close() {
-      clearInterval(sweeper);
       await Promise.allSettled(inFlight);
     },
   };

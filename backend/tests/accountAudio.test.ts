@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
-import { assertRefused, deviceRecord } from './support/api';
+import { assertRefused, deviceRecord, recordIn } from './support/api';
 import { eventually, pausedContent, toneWav } from './support/files';
 import { startTestServer } from './support/testServer';
 
@@ -13,7 +13,7 @@ test('a signed-in upload is stored, and its audio streams whole or by Range', as
   const user = await server.signIn();
   const { body } = await user.upload(WAV, { name: 'take.wav' });
   assert.deepEqual([body.ownerId, body.syncState], [user.userId, 'synced']);
-  assert.deepEqual(await user.list(), [body]);
+  assert.deepEqual(await user.list(), [recordIn(body)]);
 
   const play = (range?: string) =>
     user.send(body.remoteAudioPath!, { headers: range && { range } });
@@ -45,9 +45,12 @@ test('repeating an id gives one record, with its edits and dates kept', async ()
   assert.deepEqual(first.body, second.body);
   const edit = { ...first.body, title: 'Renamed', updatedAt: '2999-01-01T00:00:00Z' };
   const { body: renamed } = await user.put(edit);
-  assert.deepEqual((await user.upload(WAV, { fields })).body, renamed);
+  assert.deepEqual((await user.upload(WAV, { fields })).body, {
+    ...renamed,
+    timeline: first.body.timeline,
+  });
   assert.deepEqual(await user.list(), [renamed]);
-  assert.equal(server.audioFiles(user.userId).length, 1);
+  assert.equal((await server.audioKeys(user.userId)).length, 1);
 });
 
 test('audio that follows a PUT joins its row, and other devices hear of it', async () => {
@@ -58,13 +61,13 @@ test('audio that follows a PUT joins its row, and other devices hear of it', asy
     [body.title, body.bpmOverride, body.createdAt, body.updatedAt, body.remoteAudioPath],
     ['Mine', 70, row.createdAt, row.updatedAt, `/analyses/${row.id}/audio`],
   );
-  assert.deepEqual(await user.list(row.changedAt), [body]);
+  assert.deepEqual(await user.list(row.changedAt), [recordIn(body)]);
 });
 
 test('a failed upload stores nothing', async () => {
   const user = await server.signIn();
   assertRefused(await user.upload(toneWav(2)), 'too_short');
-  assert.deepEqual([await user.list(), server.audioFiles(user.userId)], [[], []]);
+  assert.deepEqual([await user.list(), await server.audioKeys(user.userId)], [[], []]);
 });
 
 test('a row deleted during its upload stays deleted', async () => {
@@ -75,7 +78,7 @@ test('a row deleted during its upload stays deleted', async () => {
   const { body: tombstone } = await user.remove(id);
   content.finish();
   assert.deepEqual((await answer).body, tombstone);
-  assert.deepEqual([server.audioFiles(user.userId), server.tempFiles()], [[], []]);
+  assert.deepEqual([await server.audioKeys(user.userId), server.tempFiles()], [[], []]);
 });
 
 test('past the account’s quota results still sync, and deleting makes room', async () => {
@@ -90,13 +93,13 @@ test('past the account’s quota results still sync, and deleting makes room', a
     rows.map((row) => Boolean(row.remoteAudioPath)),
     [true, true, false],
   );
-  assert.equal(server.audioFiles(user.userId).length, 2);
+  assert.equal((await server.audioKeys(user.userId)).length, 2);
 
   await user.remove(rows[0].id);
   assertRefused(await user.call('GET', rows[0].remoteAudioPath), 'not_found');
-  assert.equal(server.audioFiles(user.userId).length, 1);
+  assert.equal((await server.audioKeys(user.userId)).length, 1);
   assert.ok((await user.upload(WAV, { fields: { id: rows[2].id } })).body.remoteAudioPath);
 
   await user.call('DELETE', '/analyses');
-  assert.deepEqual([server.audioFiles(user.userId), server.tempFiles()], [[], []]);
+  assert.deepEqual([await server.audioKeys(user.userId), server.tempFiles()], [[], []]);
 });

@@ -75,7 +75,7 @@ test('a code works only for its address, and only until the next is sent', async
   assert.equal((await verify(old.email, resent.code)).status, 200);
 });
 
-test('an address gets five codes an hour, even when asked all at once', async () => {
+test('a client gets five codes an hour for an address, even when asked all at once', async () => {
   const email = newEmail();
   const answers = await Promise.all(Array.from({ length: 8 }, () => askForCode(email)));
   assert.deepEqual(statuses(answers), [200, 200, 200, 200, 200, 429, 429, 429]);
@@ -87,11 +87,17 @@ test('an address gets five codes an hour, even when asked all at once', async ()
   assert.equal((await askForCode(email)).status, 200);
 });
 
-test('mail that fails is reported, and leaves the earlier code working', async () => {
+test('failed mail says whose fault it is, and leaves the earlier code working', async () => {
   const { email, code } = await newCode();
-  mailbox.state.refusing = true;
-  const answer = await askForCode(email).finally(() => (mailbox.state.refusing = false));
-  assertRefused(answer, 'busy');
+  for (const [reply, errorCode, words] of [
+    [451, 'busy', /on our side/],
+    [550, 'bad_request', /Check the address/],
+  ] as const) {
+    mailbox.state.refusingWith = reply;
+    const answer = await askForCode(email).finally(() => (mailbox.state.refusingWith = 0));
+    assertRefused(answer, errorCode);
+    assert.match(answer.body.message, words);
+  }
   assert.equal((await verify(email, code)).status, 200);
 });
 

@@ -35,16 +35,26 @@ test('/openapi.json describes every route', async () => {
     Object.keys(methods!).map((method) => `${method} ${path}`),
   );
   assert.deepEqual(routes.sort(), [
+    'delete /account',
     'delete /analyses',
     'delete /analyses/{id}',
+    'get /account',
     'get /analyses',
     'get /analyses/{id}/audio',
+    'get /analyses/{id}/timeline',
     'get /health',
+    'get /privacy',
+    'head /analyses/{id}/audio',
     'post /analyses',
+    'post /analyses/check',
+    'post /analyses/check-changes',
+    'post /analyses/{id}/analyze',
     'post /auth/code',
     'post /auth/sign-out',
     'post /auth/verify',
     'put /analyses/{id}',
+    'put /analyses/{id}/audio',
+    'put /analyses/{id}/timeline',
   ]);
   const form = paths['/analyses'].post.requestBody.content['multipart/form-data'].schema;
   assert.deepEqual(form.required, ['id', 'title', 'sourceType', 'file']);

@@ -5,10 +5,10 @@ import { test } from 'node:test';
 
 import { readConfig } from '../core/config';
 import { openUploadFolder } from '../services/uploadFolder';
-import { apiClient, deviceRecord, newEmail, signIn } from './support/api';
-import { freshDatabaseUrl } from './support/database';
+import { apiClient, deviceRecord, newEmail, recordIn, signIn } from './support/api';
 import { eventually, pausedContent, tempFolder, toneWav } from './support/files';
 import { startServerProcess } from './support/serverProcess';
+import { freshStorage } from './support/testServer';
 
 const WAV = toneWav(5);
 const { limits } = readConfig({});
@@ -22,12 +22,12 @@ async function beginUpload({ address, dataDir }: { address: string; dataDir: str
 }
 
 test('every acknowledged write survives kill -9, and its leftovers do not', async (context) => {
-  const settings = { DATA_DIR: tempFolder(), DATABASE_URL: await freshDatabaseUrl() };
+  const settings = await freshStorage();
   const uploads = join(settings.DATA_DIR, 'uploads');
   const first = await startServerProcess(settings);
   context.after(() => first.stop('SIGKILL'));
   const user = await signIn(first.address, newEmail(), first.signInCode);
-  const acknowledged = [(await user.upload(WAV)).body];
+  const acknowledged = [recordIn((await user.upload(WAV)).body)];
   await beginUpload(first);
 
   await (await openUploadFolder(uploads, limits)).close();

@@ -4,7 +4,7 @@ import { statSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { afterEach, test } from 'node:test';
 
-import { analysisSchema, MAX_FILE_BYTES } from '@key-and-tempo/contract';
+import { analysisAnswerSchema, MAX_FILE_BYTES } from '@key-and-tempo/contract';
 import fc from 'fast-check';
 
 import { assertRefused } from './support/api';
@@ -35,7 +35,7 @@ test('a guest gets a whole Analysis, and the server keeps nothing', async () => 
   const before = snapshot();
   const fields = { id: randomUUID(), title: '<b>"Näin" 👩🏽‍🎤</b>', sourceType: 'record' };
   const { body } = await guest.upload(WAV, { name: 'take.wav', fields });
-  assert.deepEqual(analysisSchema.parse(body), body);
+  assert.deepEqual(analysisAnswerSchema.parse(body), body);
   assert.deepEqual(body, {
     ...body,
     ...fields,
@@ -92,7 +92,7 @@ test('a MIME type refuses only what is plainly not audio', async () => {
   }
 });
 
-test('exactly 200 MB is analysed, and one byte more is refused', async () => {
+test('exactly 200 MB is analyzed, and one byte more is refused', async () => {
   assert.equal((await guest.upload(sparseWav(MAX_FILE_BYTES))).body.sizeBytes, MAX_FILE_BYTES);
   const answer = await guest.upload(sparseWav(MAX_FILE_BYTES + 1));
   assertRefused(answer, 'too_large');
@@ -113,6 +113,7 @@ test('missing or bad fields are a bad request that names the field', async () =>
     { id: '../../etc' },
     { id: undefined },
     { title: '' },
+    { title: 'Two\nlines' },
     { title: 'x'.repeat(81) },
     { sourceType: 'stream' },
   ]) {

@@ -1,29 +1,28 @@
 import {
   analysisIdSchema,
   analysisSchema,
+  changeCheckAnswerSchema,
+  changeCheckSchema,
+  editRequestSchema,
   instantSchema,
-  MIME_TYPE_BY_FORMAT,
+  recordCheckSchema,
   serverRecordSchema,
 } from '@key-and-tempo/contract';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
 import { CodedError } from '../../core/errors';
-import { BEARER_SECURITY as security, requireAccount } from '../../http/bearer';
-import { answersWith } from '../../http/errorReplies';
-import type { Auth } from '../auth/useCases';
+import { answersWith, parseRequest } from '../../http/errorReplies';
+import { BEARER_SECURITY as security, type Guards } from '../../http/guards';
 import type { Sync } from './syncUseCases';
 
-const params = z.object({ id: analysisIdSchema });
+export const params = z.object({ id: analysisIdSchema });
 
-export const syncRoutes: FastifyPluginAsyncZod<{ auth: Auth; sync: Sync }> = async (
+export const syncRoutes: FastifyPluginAsyncZod<{ sync: Sync; guards: Guards }> = async (
   app,
-  { auth, sync },
+  { sync, guards },
 ) => {
-  app.addHook('onRequest', requireAccount(auth));
-  app.addHook('onRequest', async (_request, reply) => {
-    reply.header('cache-control', 'private, no-store');
-  });
+  for (const guard of guards.inTurn) app.addHook('onRequest', guard);
 
   app.get(
     '/analyses',
@@ -41,25 +40,30 @@ export const syncRoutes: FastifyPluginAsyncZod<{ auth: Auth; sync: Sync }> = asy
   app.put(
     '/analyses/:id',
     {
+      onRequest: guards.writeRate,
       schema: {
-        summary: 'Create a record, or change its title, transpose and corrections',
+        summary: 'Change the user’s fields, or create a record from a whole Analysis',
         security,
         params,
-        body: analysisSchema,
+        body: editRequestSchema.loose(),
         response: answersWith(serverRecordSchema),
       },
     },
     async ({ accountId, params: { id }, body }) => {
-      if (body.id !== id) throw new CodedError('bad_request', 'The id differs from the path’s.');
-      return sync.put(accountId, body);
+      if (body.id && body.id !== id)
+        throw new CodedError('bad_request', 'The id differs from the path’s.');
+      const whole =
+        'sourceType' in body ? parseRequest(analysisSchema, { ...body, id }) : undefined;
+      return sync.put(accountId, id, { edits: body, whole });
     },
   );
 
   app.delete(
     '/analyses/:id',
     {
+      onRequest: guards.writeRate,
       schema: {
-        summary: 'Delete a record and its audio for good',
+        summary: 'Delete a record, its timeline and its audio for good',
         security,
         params,
         response: answersWith(serverRecordSchema),
@@ -71,8 +75,9 @@ export const syncRoutes: FastifyPluginAsyncZod<{ auth: Auth; sync: Sync }> = asy
   app.delete(
     '/analyses',
     {
+      onRequest: guards.writeRate,
       schema: {
-        summary: 'Delete every record and all audio for good',
+        summary: 'Delete every record, timeline and audio file for good',
         security,
         response: answersWith(z.object({ deleted: z.int() })),
       },
@@ -80,14 +85,29 @@ export const syncRoutes: FastifyPluginAsyncZod<{ auth: Auth; sync: Sync }> = asy
     async ({ accountId }) => ({ deleted: await sync.removeAll(accountId) }),
   );
 
-  app.get(
-    '/analyses/:id/audio',
-    { schema: { summary: 'Stream the stored audio, whole or by Range', security, params } },
-    async ({ accountId, params: { id } }, reply) => {
-      const { folder, name, format } = await sync.findAudio(accountId, id);
-      return reply
-        .type(MIME_TYPE_BY_FORMAT[format])
-        .sendFile(name, folder, { contentType: false, cacheControl: false });
+  app.post(
+    '/analyses/check-changes',
+    {
+      schema: {
+        summary: 'Has the server lost any of these writes, as it does in a restore?',
+        security,
+        body: changeCheckSchema,
+        response: answersWith(changeCheckAnswerSchema),
+      },
     },
+    async ({ accountId, body }) => ({ lost: await sync.hasLost(accountId, body.changedAt) }),
+  );
+
+  app.post(
+    '/analyses/check',
+    {
+      schema: {
+        summary: 'Fetch records by id, making sure of the audio that they name',
+        security,
+        body: recordCheckSchema,
+        response: answersWith(z.array(serverRecordSchema)),
+      },
+    },
+    ({ accountId, body }) => sync.check(accountId, body.ids),
   );
 };

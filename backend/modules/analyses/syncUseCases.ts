@@ -1,95 +1,90 @@
-import {
-  type Analysis,
-  type AudioFormat,
-  editsSchema,
-  type ServerRecord,
-  type Tombstone,
-} from '@key-and-tempo/contract';
+import type { ServerRecord } from '@key-and-tempo/contract';
 
-import { CodedError } from '../../core/errors';
-import type { AudioStore } from '../../services/audioStore';
-import type { AnalysisRepository, Unstamped } from './repository';
+import type { Attachments, Storage } from './attachmentUseCases';
+import { deletedEntry, type Entry, liveEntry, requireRoom, toRecord } from './entry';
+import { afterPut, type PutRequest } from './recordRules';
 
 export interface Sync {
   /** One page of what changed after `since`, oldest change first. */
   list(ownerId: string, since?: string): Promise<ServerRecord[]>;
-  /** Resolves to what is now stored, whether or not `incoming` won. */
-  put(ownerId: string, incoming: Analysis): Promise<ServerRecord>;
+  /** Resolves to what is now stored, whether or not the request won. */
+  put(ownerId: string, id: string, request: PutRequest): Promise<ServerRecord>;
   remove(ownerId: string, id: string): Promise<ServerRecord>;
   /** Resolves to the number of records that were deleted. */
   removeAll(ownerId: string): Promise<number>;
-  findAudio(
-    ownerId: string,
-    id: string,
-  ): Promise<{ folder: string; name: string; format: AudioFormat }>;
+  /** Whether a write with one of these times is missing from the account's past. */
+  hasLost(ownerId: string, changedAt: string[]): Promise<boolean>;
+  /** The records with these ids, after looking in the store for each one's audio. */
+  check(ownerId: string, ids: string[]): Promise<ServerRecord[]>;
 }
 
-const toInstant = (time: number): string => new Date(time).toISOString();
+const CHECKS_AT_ONCE = 16;
 
-export function createSync(
-  repository: AnalysisRepository,
-  audioStore: AudioStore,
-  now: () => number,
-): Sync {
-  const notInFuture = (instant: string): number =>
-    Math.max(0, Math.min(Date.parse(instant), now()));
-
-  const tombstone = (id: string): Unstamped<Tombstone> => ({
-    id,
-    syncState: 'deleted',
-    updatedAt: toInstant(now()),
-  });
-
-  function created(ownerId: string, incoming: Analysis): Analysis {
-    return {
-      ...incoming,
-      ownerId,
-      localAudioPath: null,
-      remoteAudioPath: null,
-      createdAt: toInstant(notInFuture(incoming.createdAt)),
-      updatedAt: toInstant(notInFuture(incoming.updatedAt)),
-      syncState: 'synced',
-    };
-  }
-
-  function edited(stored: Analysis, incoming: Analysis): Analysis {
-    // Clamping must not leave an edit level with the version that it replaces.
-    const updatedAt = Math.max(notInFuture(incoming.updatedAt), Date.parse(stored.updatedAt) + 1);
-    return { ...stored, ...editsSchema.parse(incoming), updatedAt: toInstant(updatedAt) };
-  }
+export function createSync(attachments: Attachments, storage: Storage): Sync {
+  const { repository, looseAudio, limits, now } = storage;
+  const records = (ownerId: string, entries: Entry[]): ServerRecord[] =>
+    entries.map((entry) => toRecord(ownerId, entry));
 
   return {
-    list: (ownerId, since) => repository.listChangedAfter(ownerId, since ? Date.parse(since) : 0),
+    list: async (ownerId, since) =>
+      records(ownerId, await repository.listChangedAfter(ownerId, since ? Date.parse(since) : 0)),
 
-    put: (ownerId, incoming) =>
-      repository.withLock(ownerId, async (history) => {
-        const stored = await history.find(incoming.id);
-        if (stored?.syncState === 'deleted') return stored;
-        if (stored && Date.parse(incoming.updatedAt) <= Date.parse(stored.updatedAt)) return stored;
-        const record = stored ? edited(stored, incoming) : created(ownerId, incoming);
-        return (await history.save([record]))[0];
-      }),
+    async put(ownerId, id, request) {
+      const saved = await repository.withLock(ownerId, async (history) => {
+        const before = await history.find(id);
+        if (before?.state === 'deleted') return before;
+        const stored = before?.state === 'live' ? before.content : undefined;
+        const after = liveEntry(id, afterPut(stored, request, now()), before);
+        if (!before) requireRoom(history.usage, limits, 'live');
+        // A timeline belongs to the findings that it came with.
+        if (after.content.analyzerVersion !== stored?.analyzerVersion) after.timelineBytes = 0;
+        return history.save({ before, after });
+      });
+      return toRecord(ownerId, saved);
+    },
 
-    // Audio goes first: a crash then leaves none behind, and a full disk gains room for the row.
-    remove: (ownerId, id) =>
-      repository.withLock(ownerId, async (history) => {
-        await audioStore.erase(ownerId, id);
-        const stored = await history.find(id);
-        return stored?.syncState === 'deleted' ? stored : (await history.save([tombstone(id)]))[0];
-      }),
+    async remove(ownerId, id) {
+      const { tombstone, audioKey } = await repository.withLock(ownerId, async (history) => {
+        const before = await history.find(id);
+        if (before?.state === 'deleted') return { tombstone: before };
+        if (!before) requireRoom(history.usage, limits, 'deleted');
+        const tombstone = await history.save({ before, after: deletedEntry(id, now()) });
+        return { tombstone, audioKey: before?.audioKey };
+      });
+      await looseAudio.erase([audioKey]);
+      return toRecord(ownerId, tombstone);
+    },
 
-    removeAll: (ownerId) =>
-      repository.withLock(ownerId, async (history) => {
-        await audioStore.eraseAll(ownerId);
-        return (await history.save((await history.listLiveIds()).map(tombstone))).length;
-      }),
-
-    async findAudio(ownerId, id) {
-      const stored = await repository.find(ownerId, id);
-      if (!stored || stored.syncState === 'deleted' || !stored.remoteAudioPath) {
-        throw new CodedError('not_found', 'The server has no audio for this analysis.');
+    // In short transactions, between which other requests are served.
+    async removeAll(ownerId) {
+      for (let count = 0, lastId = ''; ;) {
+        const removed = await repository.withLock(ownerId, async (history) => {
+          const live = await history.listLiveAfter(lastId);
+          await history.saveAll(
+            live.map((before) => ({ before, after: deletedEntry(before.id, now()) })),
+          );
+          return live;
+        });
+        if (removed.length === 0) return count;
+        await looseAudio.erase(removed.map(({ audioKey }) => audioKey));
+        count += removed.length;
+        lastId = removed[removed.length - 1].id;
       }
-      return { ...audioStore.locate(ownerId, id), format: stored.format };
+    },
+
+    hasLost: async (ownerId, changedAt) =>
+      !(await repository.knowsChanges(ownerId, changedAt.map(Date.parse))),
+
+    async check(ownerId, ids) {
+      const entries = await repository.findAll(ownerId, ids);
+      const verified: Entry[] = [];
+      while (entries.length > 0) {
+        const some = entries.splice(0, CHECKS_AT_ONCE);
+        verified.push(
+          ...(await Promise.all(some.map((entry) => attachments.verifyAudio(ownerId, entry)))),
+        );
+      }
+      return records(ownerId, verified);
     },
   };
 }

@@ -1,60 +1,72 @@
-import { serverRecordSchema } from '@key-and-tempo/contract';
-import type { FastifyReply } from 'fastify';
+import { analysisAnswerSchema } from '@key-and-tempo/contract';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
-import { CodedError } from '../../core/errors';
-import { BEARER_SECURITY, bearerToken } from '../../http/bearer';
 import { answersWith } from '../../http/errorReplies';
+import { BEARER_SECURITY, clientOf, type Guards, whenOver } from '../../http/guards';
+import type { Requester } from '../../services/analysis/pool';
 import type { UploadFolder } from '../../services/uploadFolder';
-import type { Auth } from '../auth/useCases';
-import type { Analyse } from './analyseUseCases';
-import { receiveUpload, uploadFieldsSchema } from './uploadForm';
+import type { Analyze } from './analyzeUseCases';
+import { params } from './syncRoutes';
+import { cancelled, receiveUpload, uploadFieldsSchema } from './uploadForm';
 
 interface Options {
-  auth: Auth;
-  analyse: Analyse;
+  analyze: Analyze;
   uploads: UploadFolder;
+  guards: Guards;
 }
 
-/** Fires when the client goes away without its answer. */
-function whenAbandoned({ raw }: FastifyReply): AbortSignal {
+function requesterOf(request: FastifyRequest, reply: FastifyReply): Requester {
   const abandoned = new AbortController();
-  raw.on('close', () => {
-    if (!raw.writableEnded)
-      abandoned.abort(new CodedError('bad_request', 'The upload was cancelled.'));
-  });
-  return abandoned.signal;
+  whenOver(reply, () => reply.raw.writableEnded || abandoned.abort(cancelled()));
+  return { client: clientOf(request), signal: abandoned.signal };
 }
 
 export const uploadRoutes: FastifyPluginAsyncZod<Options> = async (app, options) => {
-  const { auth, analyse, uploads } = options;
+  const { analyze, uploads, guards } = options;
 
   app.post(
     '/analyses',
     {
-      onRequest: app.rateLimit({}),
+      onRequest: [guards.analysisRate, guards.accountOrGuest],
       // The form is only described here: `receiveUpload` checks it as it streams.
       validatorCompiler: () => () => true,
       schema: {
-        summary: 'Analyse a file, and store it if signed in',
+        summary: 'Analyze a file, and store it if signed in',
         security: [{}, ...BEARER_SECURITY],
         consumes: ['multipart/form-data'],
         body: uploadFieldsSchema.extend({ file: z.string().meta({ format: 'binary' }) }),
-        response: answersWith(serverRecordSchema),
+        response: answersWith(analysisAnswerSchema),
       },
     },
-    async (request, reply) => {
-      const signal = whenAbandoned(reply);
-      const ownerId = request.headers.authorization && (await auth.identify(bearerToken(request)));
-      // The parser would wait for ever on a request that has already closed.
-      signal.throwIfAborted();
-      return uploads.withTempFile(async (file) => {
+    (request, reply) => {
+      const requester = requesterOf(request, reply);
+      return uploads.withTempFile(requester.client, async (file) => {
         const upload = await receiveUpload(request, file);
-        return ownerId
-          ? analyse.forAccount(ownerId, upload, signal)
-          : analyse.forGuest(upload, signal);
+        return request.accountId
+          ? analyze.forAccount(request.accountId, upload, requester)
+          : analyze.forGuest(upload, requester);
       });
+    },
+  );
+
+  app.post(
+    '/analyses/:id/analyze',
+    {
+      onRequest: [guards.analysisRate, guards.account],
+      schema: {
+        summary: 'Analyze a record’s stored audio again, if an older analyzer made it',
+        security: BEARER_SECURITY,
+        params,
+        response: answersWith(analysisAnswerSchema),
+      },
+    },
+    (request, reply) => {
+      const requester = requesterOf(request, reply);
+      return uploads.withTempFile(requester.client, (file) =>
+        analyze.again(request.accountId, request.params.id, file, requester),
+      );
     },
   );
 };

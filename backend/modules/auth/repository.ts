@@ -1,29 +1,38 @@
-import type { Database, SignInCodeRow } from '../../models/tables';
+import type { Database, SessionRow, SignInCodeRow, SignInTryRow } from '../../models/tables';
 
-type CodeKey = Pick<SignInCodeRow, 'email' | 'serial'>;
+type CodeKey = Pick<SignInCodeRow, 'email' | 'salt'>;
 
 /** Each change is one statement, so simultaneous requests cannot get around a limit. */
 export interface AuthRepository {
   /** Newest first. */
   listCodes(email: string): Promise<SignInCodeRow[]>;
+  listTries(email: string): Promise<SignInTryRow[]>;
   /** False if another request took the serial first. */
   addCode(code: SignInCodeRow): Promise<boolean>;
-  removeUntriedCode(code: CodeKey, allTries: number): Promise<void>;
-  removeCodesBefore(time: number): Promise<void>;
-  /** False if the code has no tries left. */
-  spendTry(code: CodeKey): Promise<boolean>;
+  addTry(attempt: SignInTryRow): Promise<boolean>;
+  removeCode(code: CodeKey): Promise<void>;
   /** False if the code has been redeemed before. */
   redeemCode(code: CodeKey): Promise<boolean>;
+  removeCodesAndTriesBefore(time: number): Promise<void>;
   /** Resolves to the account's id, which is `newId` if the address had none. */
   findOrAddAccount(email: string, newId: string): Promise<string>;
-  addSession(tokenHash: string, accountId: string, createdAt: number): Promise<void>;
-  findSessionAccount(tokenHash: string): Promise<string | undefined>;
+  /** Past `most` sessions, the account loses the one that it used longest ago. */
+  addSession(session: SessionRow, most: number): Promise<void>;
+  findSession(tokenHash: string): Promise<SessionRow | undefined>;
+  markSessionUsed(tokenHash: string, time: number): Promise<void>;
   removeSession(tokenHash: string): Promise<void>;
+  removeSessionsUnusedSince(time: number): Promise<void>;
 }
 
 export function createAuthRepository(db: Database): AuthRepository {
-  const updateCode = ({ email, serial }: CodeKey) =>
-    db.updateTable('signInCodes').where('email', '=', email).where('serial', '=', serial);
+  async function addIfNew(table: 'signInCodes' | 'signInTries', row: SignInCodeRow | SignInTryRow) {
+    const { numInsertedOrUpdatedRows } = await db
+      .insertInto(table)
+      .values(row)
+      .onConflict((conflict) => conflict.doNothing())
+      .executeTakeFirstOrThrow();
+    return Boolean(numInsertedOrUpdatedRows);
+  }
 
   return {
     listCodes: (email) =>
@@ -33,38 +42,35 @@ export function createAuthRepository(db: Database): AuthRepository {
         .where('email', '=', email)
         .orderBy('serial', 'desc')
         .execute(),
-    async addCode(code) {
-      const { numInsertedOrUpdatedRows } = await db
-        .insertInto('signInCodes')
-        .values(code)
-        .onConflict((conflict) => conflict.doNothing())
-        .executeTakeFirstOrThrow();
-      return Boolean(numInsertedOrUpdatedRows);
-    },
-    async removeUntriedCode({ email, serial }, allTries) {
+    listTries: (email) =>
+      db
+        .selectFrom('signInTries')
+        .selectAll()
+        .where('email', '=', email)
+        .orderBy('serial', 'desc')
+        .execute(),
+    addCode: (code) => addIfNew('signInCodes', code),
+    addTry: (attempt) => addIfNew('signInTries', attempt),
+    async removeCode({ email, salt }) {
       await db
         .deleteFrom('signInCodes')
         .where('email', '=', email)
-        .where('serial', '=', serial)
-        .where('triesLeft', '=', allTries)
+        .where('salt', '=', salt)
         .execute();
     },
-    async removeCodesBefore(time) {
-      await db.deleteFrom('signInCodes').where('createdAt', '<=', time).execute();
-    },
-    async spendTry(code) {
-      const { numUpdatedRows } = await updateCode(code)
-        .where('triesLeft', '>', 0)
-        .set((column) => ({ triesLeft: column('triesLeft', '-', 1) }))
-        .executeTakeFirstOrThrow();
-      return numUpdatedRows > 0;
-    },
-    async redeemCode(code) {
-      const { numUpdatedRows } = await updateCode(code)
+    async redeemCode({ email, salt }) {
+      const { numUpdatedRows } = await db
+        .updateTable('signInCodes')
+        .where('email', '=', email)
+        .where('salt', '=', salt)
         .where('codeHash', '!=', '')
-        .set({ codeHash: '', triesLeft: 0 })
+        .set({ codeHash: '' })
         .executeTakeFirstOrThrow();
       return numUpdatedRows > 0;
+    },
+    async removeCodesAndTriesBefore(time) {
+      await db.deleteFrom('signInCodes').where('createdAt', '<=', time).execute();
+      await db.deleteFrom('signInTries').where('createdAt', '<=', time).execute();
     },
     async findOrAddAccount(email, newId) {
       await db
@@ -75,15 +81,34 @@ export function createAuthRepository(db: Database): AuthRepository {
       const account = db.selectFrom('accounts').select('id').where('email', '=', email);
       return (await account.executeTakeFirstOrThrow()).id;
     },
-    async addSession(tokenHash, accountId, createdAt) {
-      await db.insertInto('sessions').values({ tokenHash, accountId, createdAt }).execute();
+    async addSession(session, most) {
+      await db.insertInto('sessions').values(session).execute();
+      const kept = db
+        .selectFrom('sessions')
+        .select('tokenHash')
+        .where('accountId', '=', session.accountId)
+        .orderBy('lastUsedAt', 'desc')
+        .limit(most);
+      await db
+        .deleteFrom('sessions')
+        .where('accountId', '=', session.accountId)
+        .where('tokenHash', 'not in', kept)
+        .execute();
     },
-    async findSessionAccount(tokenHash) {
-      const session = db.selectFrom('sessions').selectAll().where('tokenHash', '=', tokenHash);
-      return (await session.executeTakeFirst())?.accountId;
+    findSession: (tokenHash) =>
+      db.selectFrom('sessions').selectAll().where('tokenHash', '=', tokenHash).executeTakeFirst(),
+    async markSessionUsed(tokenHash, lastUsedAt) {
+      await db
+        .updateTable('sessions')
+        .where('tokenHash', '=', tokenHash)
+        .set({ lastUsedAt })
+        .execute();
     },
     async removeSession(tokenHash) {
       await db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+    },
+    async removeSessionsUnusedSince(time) {
+      await db.deleteFrom('sessions').where('lastUsedAt', '<=', time).execute();
     },
   };
 }

@@ -2,44 +2,44 @@ import { codeRequestSchema, sessionSchema, verifyRequestSchema } from '@key-and-
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
-import { BEARER_SECURITY, bearerToken, requireAccount } from '../../http/bearer';
 import { answersWith } from '../../http/errorReplies';
+import { BEARER_SECURITY, bearerToken, type Guards, networkOf } from '../../http/guards';
 import type { Auth } from './useCases';
 
-export const authRoutes: FastifyPluginAsyncZod<{ auth: Auth }> = async (app, { auth }) => {
-  // Empty options give sign-in an allowance of its own, apart from uploads.
-  const rateLimit = app.rateLimit({});
-
+export const authRoutes: FastifyPluginAsyncZod<{ auth: Auth; guards: Guards }> = async (
+  app,
+  { auth, guards },
+) => {
   app.post(
     '/auth/code',
     {
-      onRequest: rateLimit,
+      onRequest: guards.signInRate,
       schema: {
         summary: 'Send a sign-in code',
         body: codeRequestSchema,
         response: answersWith(z.object({ expiresInSec: z.int() })),
       },
     },
-    ({ body }) => auth.sendCode(body.email),
+    (request) => auth.sendCode(request.body.email, networkOf(request)),
   );
 
   app.post(
     '/auth/verify',
     {
-      onRequest: rateLimit,
+      onRequest: guards.signInRate,
       schema: {
         summary: 'Exchange a code for a token',
         body: verifyRequestSchema,
         response: answersWith(sessionSchema),
       },
     },
-    ({ body }) => auth.verifyCode(body.email, body.code),
+    (request) => auth.verifyCode(request.body.email, request.body.code, networkOf(request)),
   );
 
   app.post(
     '/auth/sign-out',
     {
-      onRequest: requireAccount(auth),
+      onRequest: guards.account,
       schema: {
         summary: 'End this token',
         security: BEARER_SECURITY,

@@ -1,19 +1,29 @@
 import { fileURLToPath } from 'node:url';
 import { MessageChannel } from 'node:worker_threads';
 
-import { MIN_DURATION_SEC } from '@key-and-tempo/contract';
+import { ANALYZER_VERSION, MIN_DURATION_SEC } from '@key-and-tempo/contract';
 import { Piscina } from 'piscina';
 
 import type { Limits } from '../../core/config';
 import { CodedError, serverBusy } from '../../core/errors';
+import { createFairQueue, createPlaces } from '../../core/fairness';
 import type { Measurement, Outcome } from './analyzeFile';
 import { requireFfmpeg } from './ffmpeg';
 import type { Task, WorkerData } from './worker';
 import { compileWorker } from './workerBundle';
 
+export type AnalyzerResult = Measurement & { analyzerVersion: number };
+
+export interface Requester {
+  /** Whose share of the workers is used. */
+  client: string;
+  /** Fires when nobody waits for the answer any more. */
+  signal: AbortSignal;
+}
+
 export interface AnalysisPool {
   /** Throws a `CodedError` for audio that cannot be analyzed and for a full queue. */
-  analyse(path: string, signal: AbortSignal): Promise<Omit<Measurement, 'timeline'>>;
+  analyze(path: string, requester: Requester): Promise<AnalyzerResult>;
   close(): Promise<void>;
 }
 
@@ -26,10 +36,7 @@ const MESSAGE_BY_FAULT = {
 };
 
 /** Resolves once every worker is warm. */
-export async function startAnalysisPool(
-  limits: Limits,
-  _linkPrefix?: string,
-): Promise<AnalysisPool> {
+export async function startAnalysisPool(limits: Limits): Promise<AnalysisPool> {
   const worker = await compileWorker();
   const pool = new Piscina<Task | null, Outcome>({
     filename: worker.path,
@@ -49,35 +56,32 @@ export async function startAnalysisPool(
     await pool.destroy().finally(worker.remove);
     throw error;
   });
-  let unanswered = 0;
+  const takePlace = createPlaces(limits.analysesInFlight);
+  const whenItsTurn = createFairQueue(limits.workers);
 
-  /** Settles when the worker answers, or at once when `signal` fires or time runs out. */
+  /** Settles when the worker is free again, also after `signal` has fired. */
   function run(path: string, signal: AbortSignal): Promise<Outcome> {
     const { port1: canceller, port2: cancelPort } = new MessageChannel();
-    return new Promise((resolve, reject) => {
-      const cancel = (reason: unknown): void => {
-        canceller.postMessage('cancel');
-        reject(reason);
-      };
-      const tooSlow = () => cancel(serverBusy(new Error('An analysis ran out of time')));
-      const deadline = setTimeout(tooSlow, limits.answerMs);
-      signal.addEventListener('abort', () => cancel(signal.reason));
-      pool
-        .run({ path, cancelPort }, { transferList: [cancelPort] })
-        .then(resolve, reject)
-        .finally(() => clearTimeout(deadline));
-    });
+    signal.addEventListener('abort', () => canceller.postMessage('cancel'));
+    return pool.run({ path, cancelPort }, { transferList: [cancelPort] });
   }
 
   return {
-    async analyse(path, signal) {
+    async analyze(path, { client, signal }) {
       signal.throwIfAborted();
-      if (unanswered >= limits.workers + limits.waitingAnalyses) throw serverBusy();
-      unanswered++;
-      const outcome = await run(path, signal).finally(() => unanswered--);
-      if (typeof outcome === 'string') throw new CodedError(outcome, MESSAGE_BY_FAULT[outcome]);
-      const { timeline: _timeline, ...measurement } = outcome;
-      return measurement;
+      const leave = takePlace(client);
+      const stop = new AbortController();
+      signal.addEventListener('abort', () => stop.abort(signal.reason));
+      const tooSlow = () => stop.abort(serverBusy(new Error('An analysis ran out of time')));
+      const deadline = setTimeout(tooSlow, limits.answerMs);
+      try {
+        const outcome = await whenItsTurn(client, stop.signal, () => run(path, stop.signal));
+        if (typeof outcome === 'string') throw new CodedError(outcome, MESSAGE_BY_FAULT[outcome]);
+        return { ...outcome, analyzerVersion: ANALYZER_VERSION };
+      } finally {
+        clearTimeout(deadline);
+        leave();
+      }
     },
     close: () => pool.close().finally(worker.remove),
   };

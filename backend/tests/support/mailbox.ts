@@ -7,14 +7,19 @@ import { SMTPServer } from 'smtp-server';
 /** A real SMTP server on loopback that asks for a password and keeps what it is sent. */
 export async function startMailbox() {
   const messages: { to: string[]; source: string }[] = [];
-  const state = { refusing: false };
+  const state = { refusingWith: 0 };
   const server = new SMTPServer({
     disabledCommands: ['STARTTLS'],
     allowInsecureAuth: true,
     disableReverseLookup: true,
     onAuth: ({ username, password }, _session, done) =>
       password === 'p@ss' ? done(null, { user: username }) : done(new Error('Wrong password')),
-    onRcptTo: (_address, _session, done) => done(state.refusing ? new Error('Refused') : null),
+    onRcptTo: (_address, _session, done) =>
+      done(
+        state.refusingWith
+          ? Object.assign(new Error('Refused'), { responseCode: state.refusingWith })
+          : null,
+      ),
     async onData(stream, { envelope }, done) {
       const to = envelope.rcptTo.map(({ address }) => address);
       messages.push({ to, source: await text(stream) });

@@ -28,6 +28,8 @@ export const ISOLATED_SETTINGS = {
   RATE_LIMIT_PER_MINUTE: '100000',
   APP_ENV: '',
   DATABASE_URL: '',
+  S3_BUCKET: '',
+  S3_ENDPOINT: '',
   SMTP_URL: '',
   MAIL_FROM: '',
   TRUST_PROXY: '',

@@ -5,7 +5,7 @@ import { basename } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 
-import type { Analysis, ErrorBody } from '@key-and-tempo/contract';
+import type { Analysis, ErrorBody, Timeline } from '@key-and-tempo/contract';
 
 export interface UploadOptions {
   /** The part's file name. It defaults to the path's. */
@@ -23,7 +23,7 @@ export interface UploadOptions {
 export interface UploadAnswer {
   status: number;
   headers: IncomingHttpHeaders;
-  body: Analysis & Partial<ErrorBody>;
+  body: Analysis & { timeline: Timeline | null } & Partial<ErrorBody>;
   totalMs: number;
   afterLastByteMs: number;
 }
