@@ -4,7 +4,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { PromptHost } from '@/components/Prompts';
 import { loadSession } from '@/features/account/sessionStore';
-import { analysisStore } from '@/features/analyses/analysisStore';
+import { analysisStore, jobQueue } from '@/features/analyses/analysisStore';
+import { resumeAnalyses } from '@/features/analyses/pipeline';
 import { clock } from '@/features/core/clock';
 import { watchNetwork } from '@/features/core/network';
 import { loadSettings } from '@/features/settings/settingsStore';
@@ -14,6 +15,13 @@ import { watchSync } from './watchSync';
 
 void preventAutoHideAsync();
 
+async function loadDevice(): Promise<void> {
+  await Promise.all([loadSettings(), clock.load(), jobQueue.load(), analysisStore.load()]);
+  const owners = Object.values(analysisStore.rows.getState()).flatMap((row) => row.ownerId ?? []);
+  await loadSession([...new Set(owners)]);
+  resumeAnalyses();
+}
+
 /** Holds the splash screen until what is stored on the device has loaded. */
 export function AppProviders({ children }: { children: ReactNode }): ReactElement | null {
   const [isReady, setIsReady] = useState(false);
@@ -21,7 +29,7 @@ export function AppProviders({ children }: { children: ReactNode }): ReactElemen
 
   useEffect(watchNetwork, []);
   useEffect(() => {
-    Promise.all([loadSettings(), loadSession(), clock.load(), analysisStore.load()]).then(
+    loadDevice().then(
       () => setIsReady(true),
       (cause: unknown) => setFailure({ cause }),
     );

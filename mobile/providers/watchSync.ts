@@ -1,9 +1,17 @@
-import { dropRefusedToken, useSession } from '@/features/account/sessionStore';
-import { analysisStore } from '@/features/analyses/analysisStore';
+import {
+  accountId,
+  dropRefusedToken,
+  formerOwners,
+  revokeEndedTokens,
+  useSession,
+} from '@/features/account/sessionStore';
+import { analysisStore, jobQueue } from '@/features/analyses/analysisStore';
 import { observeApi } from '@/features/core/api/client';
 import { clock } from '@/features/core/clock';
+import { reportUnexpected } from '@/features/core/failures';
 import { useIsForeground } from '@/features/core/foreground';
 import { useIsOffline } from '@/features/core/network';
+import { claimTakes } from '@/features/record/draftStore';
 import { syncEngine } from '@/features/sync/syncEngine';
 import { needsAudioUpload, needsPush } from '@/features/sync/syncRules';
 
@@ -19,7 +27,22 @@ export function watchSync(): () => void {
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   function followSession(): void {
-    syncEngine.setSession(useSession.getState().session);
+    const { session } = useSession.getState();
+    const [ownerId, owners] = [accountId(), formerOwners()];
+    // Also without a token: the first release left what was then made with no owner.
+    if (ownerId) {
+      analysisStore.claim(ownerId, owners).catch(reportUnexpected);
+      claimTakes(ownerId, owners).catch(reportUnexpected);
+    }
+    syncEngine.setAccount(
+      session && { ownerId: session.userId, token: session.idToken, formerOwners: owners },
+    );
+    sync();
+  }
+
+  function catchUp(): void {
+    jobQueue.wake();
+    void revokeEndedTokens();
     sync();
   }
 
@@ -30,23 +53,23 @@ export function watchSync(): () => void {
   observeApi({ onTokenRefused: dropRefusedToken, onServerTime: clock.noteServerTime });
   const subscriptions = [
     useSession.subscribe((state, before) => state.session !== before.session && followSession()),
-    useIsForeground.subscribe((isForeground) => isForeground && sync()),
-    useIsOffline.subscribe((isOffline) => !isOffline && sync()),
+    useIsForeground.subscribe((isForeground) => isForeground && catchUp()),
+    useIsOffline.subscribe((isOffline) => !isOffline && catchUp()),
     analysisStore.lastWritten.subscribe((row) => {
-      // A guest's upload can finish after sign-in, and is then claimed.
-      if (row && (needsPush(row) || needsAudioUpload(row) || !row.ownerId)) sync();
+      if (row && (needsPush(row) || needsAudioUpload(row))) sync();
     }),
-    syncEngine.status.subscribe(({ isSyncing, failures }) => {
+    syncEngine.status.subscribe(({ isSyncing, failures, retryAfterSec }) => {
       clearTimeout(retryTimer);
       if (isSyncing || failures === 0) return;
       const delay = Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS);
-      retryTimer = setTimeout(retry, delay);
+      retryTimer = setTimeout(retry, Math.max(delay, retryAfterSec * 1000));
     }),
   ];
   followSession();
+  void revokeEndedTokens();
 
   return () => {
-    syncEngine.setSession(null);
+    syncEngine.setAccount(null);
     subscriptions.forEach((unsubscribe) => unsubscribe());
     observeApi(null);
   };

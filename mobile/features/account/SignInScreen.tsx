@@ -9,6 +9,7 @@ import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 
+import { openPrivacyPage } from './api';
 import { type SignInState, useSignInScreen } from './useSignInScreen';
 
 export function SignInScreen(): ReactElement {
@@ -52,6 +53,7 @@ function AddressStep({ form }: { form: SignInState }): ReactElement {
         There is no password: we e-mail you a code. Once you sign in, the analyses on this device
         and their audio are uploaded to your account.
       </Text>
+      <Button kind="plain" label="Privacy: what we store" onPress={openPrivacyPage} />
     </>
   );
 }

@@ -1,13 +1,23 @@
-import { type Session, sessionSchema } from '@key-and-tempo/contract';
+import { PRIVACY_PATH, type Session, sessionSchema } from '@key-and-tempo/contract';
+import { Linking } from 'react-native';
 import { z } from 'zod';
 
+import { API_URL } from '@/features/core/api/address';
 import { requestJson } from '@/features/core/api/client';
+import { reportUnexpected } from '@/features/core/failures';
 
 const anyObject = z.object({});
+const codeSentSchema = z.object({ expiresInSec: z.int() });
 
-export async function requestCode(email: string): Promise<void> {
+export function requestCode(email: string): Promise<z.infer<typeof codeSentSchema>> {
   const body = { email };
-  await requestJson({ method: 'POST', path: '/auth/code', schema: anyObject, token: null, body });
+  return requestJson({
+    method: 'POST',
+    path: '/auth/code',
+    schema: codeSentSchema,
+    token: null,
+    body,
+  });
 }
 
 export function verifyCode(email: string, code: string): Promise<Session> {
@@ -22,4 +32,12 @@ export function verifyCode(email: string, code: string): Promise<Session> {
 
 export async function revokeToken(token: string): Promise<void> {
   await requestJson({ method: 'POST', path: '/auth/sign-out', schema: anyObject, token });
+}
+
+export async function eraseAccount(token: string): Promise<void> {
+  await requestJson({ method: 'DELETE', path: '/account', schema: anyObject, token });
+}
+
+export function openPrivacyPage(): void {
+  Linking.openURL(API_URL + PRIVACY_PATH).catch(reportUnexpected);
 }

@@ -1,4 +1,5 @@
 import { RequestFailure } from '@/features/core/api/RequestFailure';
+import { isDeviceFull, reportUnexpected } from '@/features/core/failures';
 import { formatCount } from '@/features/core/formatCount';
 
 export interface Problem {
@@ -11,11 +12,17 @@ export const NEEDS_CONNECTION: Problem = {
   detail: 'Reconnect, then try again.',
 };
 
+export const NEEDS_NEW_CODE: Problem = {
+  title: 'You need a new code',
+  detail: 'That one has expired or was tried too often. Tap Resend code.',
+};
+
 export function describeProblem(error: unknown): Problem {
+  reportUnexpected(error);
   if (!(error instanceof RequestFailure)) {
     return {
-      title: 'Couldn’t save on this device',
-      detail: 'Free some space, then ask for a new code.',
+      title: 'Couldn’t save the sign-in on this device',
+      detail: `${isDeviceFull(error) ? 'Free some space, then ask' : 'Ask'} for a new code.`,
     };
   }
   switch (error.code) {
@@ -29,6 +36,11 @@ export function describeProblem(error: unknown): Problem {
       return { title: 'Too many tries', detail: `Try again in ${formatCount(minutes, 'minute')}.` };
     }
     case 'busy':
+      return {
+        title: 'The code could not be sent',
+        detail: 'The fault is on our side, not in your address. Try again in a few minutes.',
+      };
+    case 'bad_request':
       return { title: 'The code could not be sent', detail: 'Check the address and try again.' };
     default:
       return { title: 'Something went wrong', detail: 'Try again in a moment.' };

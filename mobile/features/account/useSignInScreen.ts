@@ -1,6 +1,6 @@
-import { emailSchema, SIGN_IN_CODE_LENGTH } from '@key-and-tempo/contract';
+import { emailSchema, SIGN_IN_CODE_LENGTH, TRIES_PER_CODE } from '@key-and-tempo/contract';
 import { useNavigation } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { leavePage } from '@/components/layout/HeaderButtons';
 import { hasErrorCode } from '@/features/core/api/RequestFailure';
@@ -8,7 +8,7 @@ import { useIsOffline } from '@/features/core/network';
 
 import { requestCode, verifyCode } from './api';
 import { beginSession, useSession } from './sessionStore';
-import { describeProblem, NEEDS_CONNECTION, type Problem } from './signInProblems';
+import { describeProblem, NEEDS_CONNECTION, NEEDS_NEW_CODE, type Problem } from './signInProblems';
 
 type Task = 'send' | 'verify';
 
@@ -39,6 +39,14 @@ export function useSignInScreen(): SignInState {
   const [problem, setProblem] = useState<Problem | null>(null);
   const [task, setTask] = useState<Task | null>(null);
   const isBlocked = isOffline || task !== null;
+  const lastCode = useRef({ expiresAt: 0, triesLeft: 0 });
+
+  /** The server refuses a spent code as it does a wrong one, so the device keeps count. */
+  function refuseCode(): void {
+    setFieldError('Code not accepted');
+    const isSpent = --lastCode.current.triesLeft <= 0 || Date.now() >= lastCode.current.expiresAt;
+    if (isSpent) setProblem(NEEDS_NEW_CODE);
+  }
 
   function clearErrors(): void {
     setFieldError(null);
@@ -52,7 +60,7 @@ export function useSignInScreen(): SignInState {
     try {
       await work();
     } catch (error) {
-      if (hasErrorCode(error, 'unauthorized')) setFieldError('Code not accepted');
+      if (hasErrorCode(error, 'unauthorized')) refuseCode();
       else setProblem(describeProblem(error));
     }
     setTask(null);
@@ -80,7 +88,11 @@ export function useSignInScreen(): SignInState {
       const address = emailSchema.safeParse(email);
       if (!address.success) return setFieldError(address.error.issues[0].message);
       void attempt('send', async () => {
-        await requestCode(address.data);
+        const { expiresInSec } = await requestCode(address.data);
+        lastCode.current = {
+          expiresAt: Date.now() + expiresInSec * 1000,
+          triesLeft: TRIES_PER_CODE,
+        };
         setCode('');
         setSent({ to: address.data, again: sent !== null });
       });

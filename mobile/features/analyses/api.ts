@@ -1,26 +1,35 @@
 import {
-  type Analysis,
+  type AnalysisAnswer,
+  analysisAnswerSchema,
   MIME_TYPE_BY_FORMAT,
-  type ServerRecord,
-  serverRecordSchema,
+  type Timeline,
+  timelineSchema,
 } from '@key-and-tempo/contract';
 
-import { uploadFile } from '@/features/core/api/client';
+import { type Caller, requestJson, uploadFile } from '@/features/core/api/client';
 
-interface UploadOptions {
-  audioPath: string;
-  token: string | null;
-  signal?: AbortSignal;
-  onProgress: (fraction: number) => void;
-}
+import type { LocalAnalysis } from './localAnalysis';
 
-export function postAnalysis(analysis: Analysis, options: UploadOptions): Promise<ServerRecord> {
-  const { id, title, sourceType, fileName, format } = analysis;
+export function postAnalysis(
+  { id, title, sourceType, fileName, format }: LocalAnalysis,
+  options: Caller & { audioPath: string; onProgress: (fraction: number) => void },
+): Promise<AnalysisAnswer> {
   return uploadFile({
     ...options,
+    method: 'POST',
     path: '/analyses',
-    schema: serverRecordSchema,
+    schema: analysisAnswerSchema,
     mimeType: MIME_TYPE_BY_FORMAT[format],
     fields: { id, title, sourceType, fileName },
   });
+}
+
+export function analyzeStoredAudio(id: string, caller: Caller): Promise<AnalysisAnswer> {
+  const path = `/analyses/${id}/analyze`;
+  return requestJson({ ...caller, method: 'POST', path, schema: analysisAnswerSchema });
+}
+
+export function getTimeline(id: string, caller: Caller): Promise<Timeline> {
+  const path = `/analyses/${id}/timeline`;
+  return requestJson({ ...caller, method: 'GET', path, schema: timelineSchema });
 }

@@ -1,70 +1,100 @@
-import type { Analysis, Edits } from '@key-and-tempo/contract';
+import { type Edits, editTimes, type Timeline, timelineSchema } from '@key-and-tempo/contract';
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
+import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 
-import { inBatches } from '@/features/core/inBatches';
 import { createSerialQueue } from '@/features/core/serialQueue';
+import {
+  decodeValue,
+  encodeValue,
+  readValues,
+  type StoredValue,
+  storedValue,
+  type ValueStorage,
+} from '@/features/core/storedValue';
 
-import { decodeRow, encodeRow, type Row, ROW_KEY_PREFIX, type Rows } from './storedRow';
+import { asUnsent, type LocalAnalysis } from './localAnalysis';
+import {
+  decodeRow,
+  encodeRow,
+  isAnalysis,
+  type Row,
+  ROW_KEY_PREFIX,
+  type Rows,
+  syncCursor,
+} from './storedRow';
 
 interface Device {
-  storage: Pick<
-    AsyncStorageStatic,
-    'getAllKeys' | 'multiGet' | 'setItem' | 'multiSet' | 'multiRemove'
-  >;
-  removeAudio: (path: string) => Promise<void>;
+  storage: ValueStorage &
+    Pick<AsyncStorageStatic, 'getAllKeys' | 'multiGet' | 'multiSet' | 'multiRemove'>;
+  files: {
+    readText: (path: string) => Promise<string | null>;
+    writeText: (path: string, text: string) => Promise<void>;
+    remove: (path: string) => Promise<void>;
+  };
   now: () => number;
+  accountId: () => string | null;
 }
 
-export type EditRequest = Partial<Edits> | ((analysis: Analysis) => Partial<Edits>);
+export type EditRequest = Partial<Edits> | ((analysis: LocalAnalysis) => Partial<Edits>);
 
-/** What an id now holds. Null erases the row, and leaves no deletion for the server to hear of. */
+/** What an id now holds. Null takes the row off this device, and the server hears nothing of it. */
 export type RowChange = [id: string, row: Row | null];
 
 /** The only writer of analyses on the device. A change shows once it is stored, and rejects if not. */
 export interface AnalysisStore {
+  /** Every account's. Screens read them through `useAnalysis` and `useVisibleAnalyses`. */
   rows: StoreApi<Rows>;
   /** The row that `add`, `update`, `edit` or `remove` wrote last. */
   lastWritten: StoreApi<Row | null>;
   load(): Promise<void>;
-  find(id: string): Analysis | undefined;
-  add(analysis: Analysis): Promise<void>;
-  /** Changes what is not the user's edit. It does nothing to a row that has gone. */
-  update(id: string, change: (analysis: Analysis) => Partial<Analysis>): Promise<void>;
+  find(id: string): LocalAnalysis | undefined;
+  add(analysis: LocalAnalysis): Promise<void>;
+  /**
+   * Changes what is not the user's edit. It does nothing to a row that has gone. A timeline is
+   * stored with the change, if the row is then of the same analyzer.
+   */
+  update(
+    id: string,
+    change: (analysis: LocalAnalysis) => Partial<LocalAnalysis>,
+    found?: { timeline: Timeline | null; analyzerVersion: number },
+  ): Promise<void>;
   edit(id: string, edits: EditRequest): Promise<void>;
   remove(id: string, options?: { keepAudio: boolean }): Promise<void>;
-  /** Writes many rows at once, and removes audio that they no longer name. */
+  /** Writes many rows at once, and removes the files that they no longer name. */
   apply(plan: (rows: Rows) => RowChange[]): Promise<void>;
-  /** The size of the rows, once the writes under way and their audio are dealt with. */
-  storedBytes(): Promise<number>;
+  /** Gives an account the rows of its former owners, to be sent whole. */
+  claim(ownerId: string, formerOwners: (string | null)[]): Promise<void>;
+  /** Null when this device has none that it can read. */
+  readTimeline(analysis: Pick<LocalAnalysis, 'localTimelinePath'>): Promise<Timeline | null>;
+  /** How the user left an analysis's player. It never syncs, and goes with the row. */
+  playback<Value>(id: string, schema: z.ZodType<Value>): StoredValue<Value>;
+  /** Resolves once the writes under way and their files are dealt with. */
+  settled(): Promise<void>;
 }
 
-/** On a phone, `multiGet` takes time in the square of its number of keys. */
-const KEYS_PER_READ = 250;
-
 const keyOf = (id: string): string => ROW_KEY_PREFIX + id;
-const audioOf = (row?: Row | null): string | null =>
-  row && row.syncState !== 'deleted' ? row.localAudioPath : null;
+const playbackKeyOf = (id: string): string => `playback:${id}`;
 
-export function createAnalysisStore({ storage, removeAudio, now }: Device): AnalysisStore {
+export function filesOf(row?: Row | null): string[] {
+  if (!row || !isAnalysis(row)) return [];
+  return [row.localAudioPath, row.localTimelinePath].filter((path) => path !== null);
+}
+
+export function createAnalysisStore({ storage, files, now, accountId }: Device): AnalysisStore {
   const rows = createStore<Rows>(() => ({}));
   const lastWritten = createStore<Row | null>(() => null);
   const inTurn = createSerialQueue();
 
-  function find(id: string): Analysis | undefined {
+  function find(id: string): LocalAnalysis | undefined {
     const row = rows.getState()[id];
-    return row?.syncState === 'deleted' ? undefined : row;
-  }
-
-  async function write(row: Row): Promise<void> {
-    await storage.setItem(keyOf(row.id), encodeRow(row));
-    rows.setState({ [row.id]: row });
-    lastWritten.setState(row, true);
+    return row && isAnalysis(row) ? row : undefined;
   }
 
   async function writeAll(changed: Row[]): Promise<void> {
     if (changed.length === 0) return;
-    await storage.multiSet(changed.map((row) => [keyOf(row.id), encodeRow(row)]));
+    const pairs = changed.map((row): [string, string] => [keyOf(row.id), encodeRow(row)]);
+    await (pairs.length === 1 ? storage.setItem(...pairs[0]) : storage.multiSet(pairs));
     rows.setState(Object.fromEntries(changed.map((row) => [row.id, row])));
   }
 
@@ -76,71 +106,113 @@ export function createAnalysisStore({ storage, removeAudio, now }: Device): Anal
     rows.setState(remaining, true);
   }
 
+  async function commit(planned: RowChange[], keptFile?: string | null): Promise<void> {
+    const before = rows.getState();
+    const changes = planned.filter(([id, row]) => row !== (before[id] ?? null));
+    const replaced = changes.flatMap(([id, row]) => (find(id) ? { was: before[id], row } : []));
+
+    // First, so that a kill cannot leave rows missing behind a cursor that has passed them.
+    const left = replaced.filter(({ was, row }) => was.ownerId !== row?.ownerId);
+    for (const ownerId of new Set(left.flatMap(({ was }) => was.ownerId ?? []))) {
+      await syncCursor(storage, ownerId).erase();
+    }
+    await writeAll(changes.flatMap(([, row]) => row ?? []));
+    await eraseAll(changes.flatMap(([id, row]) => (row ? [] : id)));
+
+    const gone = replaced.flatMap(({ was }) => (find(was.id) ? [] : playbackKeyOf(was.id)));
+    if (gone.length > 0) await storage.multiRemove(gone);
+    for (const { was, row } of replaced) {
+      const kept = [keptFile, ...filesOf(row)];
+      for (const path of filesOf(was)) if (!kept.includes(path)) await files.remove(path);
+    }
+  }
+
+  async function write(row: Row, keptFile?: string | null): Promise<void> {
+    await commit([[row.id, row]], keptFile);
+    lastWritten.setState(row, true);
+  }
+
   /** The time now, or just after `version` if that is later. */
   function stampAfter(version: string): string {
     return new Date(Math.max(now(), Date.parse(version) + 1)).toISOString();
   }
 
-  const update: AnalysisStore['update'] = (id, change) =>
+  const update: AnalysisStore['update'] = (id, change, found) =>
     inTurn(async () => {
       const analysis = find(id);
-      if (analysis) await write({ ...analysis, ...change(analysis) });
+      if (!analysis) return;
+      const next = { ...analysis, ...change(analysis) };
+      if (found?.timeline && found.analyzerVersion === next.analyzerVersion) {
+        next.localTimelinePath = `timelines/${id}.${next.analyzerVersion}.json`;
+        await files.writeText(next.localTimelinePath, encodeValue(found.timeline));
+      }
+      await write(next);
     });
+
+  const apply: AnalysisStore['apply'] = (plan) => inTurn(() => commit(plan(rows.getState())));
 
   return {
     rows,
     lastWritten,
     find,
     update,
+    apply,
     load: () =>
       inTurn(async () => {
-        const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(ROW_KEY_PREFIX));
-        const loaded: Record<string, Row> = {};
-        for (const batch of inBatches(keys, KEYS_PER_READ)) {
-          for (const [, text] of await storage.multiGet(batch)) {
-            const row = decodeRow(text ?? '');
-            if (row) loaded[row.id] = failIfUnfinished(row);
-          }
-        }
-        rows.setState(loaded, true);
+        const loaded = await readValues(storage, ROW_KEY_PREFIX, decodeRow);
+        rows.setState(Object.fromEntries(loaded.map((row) => [row.id, afterLaunch(row)])), true);
       }),
-    storedBytes: () =>
-      inTurn(async () =>
-        Object.values(rows.getState()).reduce((total, row) => total + encodeRow(row).length, 0),
-      ),
+    settled: () => inTurn(async () => undefined),
     add: (analysis) => inTurn(() => write(analysis)),
-    edit: (id, edits) =>
-      update(id, (analysis) => ({
-        ...(typeof edits === 'function' ? edits(analysis) : edits),
-        updatedAt: stampAfter(analysis.updatedAt),
-        syncState: analysis.ownerId ? 'dirty' : 'local',
-      })),
+    edit: (id, request) =>
+      update(id, (analysis) => {
+        const edits = typeof request === 'function' ? request(analysis) : request;
+        const updatedAt = stampAfter(analysis.updatedAt);
+        const times = Object.fromEntries(Object.keys(edits).map((field) => [field, updatedAt]));
+        return {
+          ...edits,
+          editedAt: { ...editTimes(analysis), ...times },
+          updatedAt,
+          syncState: analysis.ownerId ? 'dirty' : 'local',
+        };
+      }),
     remove: (id, options) =>
       inTurn(async () => {
         const analysis = find(id);
         if (!analysis) return;
-        const { ownerId, localAudioPath, updatedAt } = analysis;
-        await (ownerId
-          ? write({ id, ownerId, syncState: 'deleted', updatedAt: stampAfter(updatedAt) })
-          : eraseAll([id]));
-        if (localAudioPath && !options?.keepAudio) await removeAudio(localAudioPath);
+        const { ownerId } = analysis;
+        const keptFile = options?.keepAudio ? analysis.localAudioPath : null;
+        // Whoever holds the phone after a sign-out has no say over the account.
+        if (!ownerId || ownerId !== accountId()) return commit([[id, null]], keptFile);
+        const updatedAt = stampAfter(analysis.updatedAt);
+        await write({ id, ownerId, syncState: 'deleted', updatedAt, changedAt: null }, keptFile);
       }),
-    apply: (plan) =>
-      inTurn(async () => {
-        const before = rows.getState();
-        const changes = plan(before).filter(([id, row]) => row !== (before[id] ?? null));
-        await writeAll(changes.flatMap(([, row]) => row ?? []));
-        await eraseAll(changes.flatMap(([id, row]) => (row ? [] : id)));
-        for (const [id, row] of changes) {
-          const path = audioOf(before[id]);
-          if (path && path !== audioOf(row)) await removeAudio(path);
-        }
-      }),
+    claim: (ownerId, formerOwners) =>
+      apply((all) =>
+        Object.values(all)
+          .filter((row) => formerOwners.includes(row.ownerId))
+          .map((row) => [
+            row.id,
+            { ...(isAnalysis(row) ? asUnsent(row) : row), ownerId, changedAt: null },
+          ]),
+      ),
+    readTimeline: async ({ localTimelinePath }) =>
+      localTimelinePath
+        ? decodeValue(await files.readText(localTimelinePath), timelineSchema)
+        : null,
+    playback(id, schema) {
+      const stored = storedValue(storage, playbackKeyOf(id), schema);
+      return {
+        ...stored,
+        read: () => inTurn(stored.read),
+        write: (value) => inTurn(async () => find(id) && stored.write(value)),
+      };
+    },
   };
 }
 
-/** At start-up nothing is being analysed, so an unfinished row was left by a killed app. */
-function failIfUnfinished(row: Row): Row {
-  if (row.syncState === 'deleted' || row.status === 'done' || row.status === 'failed') return row;
-  return { ...row, status: 'failed', errorCode: 'interrupted' };
+/** A row that a killed app left unfinished has failed, unless its batch is to go on. */
+function afterLaunch(row: Row): Row {
+  if (!isAnalysis(row) || row.status === 'done' || row.status === 'failed') return row;
+  return row.isInBatch ? row : { ...row, status: 'failed', errorCode: 'interrupted' };
 }

@@ -1,18 +1,19 @@
-import type { Analysis, Key } from '@key-and-tempo/contract';
+import type { Key } from '@key-and-tempo/contract';
 
 import { formatCount } from '@/features/core/formatCount';
+import { detectedKey } from '@/features/theory/chart';
 import { keyName } from '@/features/theory/keys';
 
-export function detectedKey({ keyTonic, keyMode }: Analysis): Key | null {
-  return keyTonic === null || keyMode === null ? null : { tonic: keyTonic, mode: keyMode };
-}
+import { hasOnlyCopyOfAudio, type LocalAnalysis } from './localAnalysis';
+
+export { detectedKey };
 
 /** The user's correction, or else what was detected. */
-export function currentKey(analysis: Analysis): Key | null {
+export function currentKey(analysis: LocalAnalysis): Key | null {
   return analysis.keyOverride ?? detectedKey(analysis);
 }
 
-export function currentBpm(analysis: Analysis): number | null {
+export function currentBpm(analysis: LocalAnalysis): number | null {
   return analysis.bpmOverride ?? analysis.bpm;
 }
 
@@ -26,4 +27,13 @@ export function describeBpm(bpm: number | null): string {
 
 export function countAnalyses(count: number): string {
   return formatCount(count, 'analysis', 'analyses');
+}
+
+export type Whereabouts = 'local' | 'waiting' | 'audioWaiting' | 'synced';
+
+/** How much of an analysis its account has. */
+export function whereabouts(analysis: LocalAnalysis): Whereabouts {
+  if (analysis.status !== 'done' || analysis.syncState === 'local') return 'local';
+  if (analysis.syncState === 'dirty') return 'waiting';
+  return hasOnlyCopyOfAudio(analysis) ? 'audioWaiting' : 'synced';
 }

@@ -1,33 +1,72 @@
-import { analysisIdSchema, analysisSchema, instantSchema } from '@key-and-tempo/contract';
+import { analysisIdSchema, EDIT_FIELDS, instantSchema } from '@key-and-tempo/contract';
 import { z } from 'zod';
 
-export const ROW_KEY_PREFIX = 'analysis:';
-const FORMAT_VERSION = 1;
+import {
+  decodeValue,
+  encodeValue,
+  type StoredValue,
+  storedValue,
+  type Upgrades,
+  type ValueStorage,
+} from '@/features/core/storedValue';
 
-/** A deletion that the server has not heard of yet. */
-const pendingDeletionSchema = z.object({
+import { type LocalAnalysis, localAnalysisSchema } from './localAnalysis';
+
+export const ROW_KEY_PREFIX = 'analysis:';
+
+/** It is kept after the server has heard of it, since a restore can make the server forget. */
+const deletionSchema = z.object({
   id: analysisIdSchema,
   ownerId: z.string(),
   syncState: z.literal('deleted'),
   updatedAt: instantSchema,
+  /** Null until the server has it. */
+  changedAt: instantSchema.nullable().default(null),
 });
 
-const rowSchema = z.discriminatedUnion('syncState', [analysisSchema, pendingDeletionSchema]);
 // Compiled, because every row passes through it at start-up.
-const storedSchema = z.compile(z.object({ version: z.literal(FORMAT_VERSION), row: rowSchema }));
+const rowSchema = z.compile(
+  z.discriminatedUnion('syncState', [localAnalysisSchema, deletionSchema]),
+);
 
 export type Row = z.infer<typeof rowSchema>;
 export type Rows = Readonly<Record<string, Row>>;
 
-export function encodeRow(row: Row): string {
-  return JSON.stringify({ version: FORMAT_VERSION, row });
+export const isAnalysis = (row: Row): row is LocalAnalysis => row.syncState !== 'deleted';
+
+export function rowsOf(rows: Rows, ownerId: string | null): Row[] {
+  return Object.values(rows).filter((row) => row.ownerId === ownerId);
 }
 
-/** Null for a value that this version cannot read. It stays in storage, untouched. */
-export function decodeRow(text: string): Row | null {
-  try {
-    return storedSchema.parse(JSON.parse(text)).row;
-  } catch {
-    return null;
-  }
+const ROW_UPGRADES: Upgrades = {
+  // Format 1 had one time for all edits, and no capo. Only an unsent edit may beat the server's.
+  1(value) {
+    const row = value as Pick<LocalAnalysis, 'syncState' | 'createdAt' | 'updatedAt'>;
+    const times = EDIT_FIELDS.map((field) => [
+      field,
+      row.syncState === 'synced' || field === 'capoFret' ? row.createdAt : row.updatedAt,
+    ]);
+    return { ...row, editedAt: Object.fromEntries(times) };
+  },
+};
+
+export const encodeRow: (row: Row) => string = encodeValue;
+
+export function decodeRow(text: string | null): Row | null {
+  return decodeValue(text, rowSchema, ROW_UPGRADES);
+}
+
+const cursorSchema = z.object({
+  /** The `changedAt` of the last record that was pulled and stored. */
+  since: instantSchema.nullable(),
+  /** A pull has reached the end, so the device has had the account's whole history. */
+  isWhole: z.boolean(),
+});
+
+export type Cursor = z.infer<typeof cursorSchema>;
+export const NOTHING_PULLED: Cursor = { since: null, isWhole: false };
+
+export function syncCursor(storage: ValueStorage, ownerId: string): StoredValue<Cursor> {
+  // The first release dropped the fields that it did not know, so all is pulled once more.
+  return storedValue(storage, `lastSyncAt:${ownerId}`, cursorSchema, { 1: () => NOTHING_PULLED });
 }

@@ -32,7 +32,7 @@ export function useAnalyzeScreen(): AnalyzeScreenState {
     run.dismiss();
     const check = checkAudioFile(file);
     setRefusal(check.ok ? null : check);
-    if (!check.ok) return;
+    if (!check.ok) return file.discard();
     const details = {
       title: titleFromFileName(file.name),
       sourceType: 'upload' as const,
@@ -51,7 +51,6 @@ export function useAnalyzeScreen(): AnalyzeScreenState {
     isPicking.current = false;
     if (!file) return;
     await analyze(file);
-    file.discard();
   }
 
   return {

@@ -34,3 +34,8 @@ export function startCrashReports(apiKey: string | undefined): void {
 export function reportCrash(error: Error): void {
   if (Bugsnag.isStarted()) Bugsnag.notify(error, (event) => void (event.unhandled = true));
 }
+
+/** For an error that the app caught and carried on from. */
+export function reportError(error: Error): void {
+  if (Bugsnag.isStarted()) Bugsnag.notify(error);
+}

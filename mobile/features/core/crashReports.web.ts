@@ -5,3 +5,5 @@ export function startCrashReports(_apiKey: string | undefined): void {}
 export function reportCrash(error: Error): void {
   console.error(error);
 }
+
+export const reportError = reportCrash;

@@ -19,5 +19,6 @@ export async function draftAsInput(draft: Draft): Promise<AudioInput> {
       sizeBytes: (await audioSize(draft.path)) ?? 0,
     },
     audio: { path: draft.path },
+    ownerId: draft.ownerId,
   };
 }

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import { accountId, isVisibleTo, useSession, viewerId } from '@/features/account/sessionStore';
 import { analysisStore } from '@/features/analyses/analysisStore';
 import { audioSize, removeAudio } from '@/features/core/files/audioFiles';
 import { createSerialQueue } from '@/features/core/serialQueue';
@@ -10,20 +11,21 @@ import type { TakeResult } from './recordingMachine';
 import { type Draft, forgetTake, readTakes, type StoredTake, storeTake } from './storedDraft';
 
 interface Drafts {
-  /** Newest first. */
+  /** Those that the viewer may see, newest first. */
   drafts: Draft[];
   /** What became of a take that a kill cut off, until the user has been told. */
   cutOff: Exclude<TakeResult, 'empty'> | null;
   /** Safe to call at any time. It also salvages takes that were cut off. */
   loadDrafts: () => Promise<void>;
   discardDraft: (id: string) => Promise<void>;
+  renameDraft: (id: string, title: string) => Promise<void>;
 }
 
 /** Anything shorter is a double tap, not a take. */
 export const SHORTEST_TAKE_SEC = 1;
 
 const inTurn = createSerialQueue();
-/** Takes that are being recorded, salvaged or analysed. Loading leaves them alone. */
+/** Takes that are being recorded, salvaged or analyzed. Loading leaves them alone. */
 const inUse = new Set<string>();
 /** Lengths that a full disk refused. The opening note stays, so a later launch salvages the take. */
 const unstoredSec = new Map<string, number>();
@@ -39,7 +41,40 @@ export const useDrafts = create<Drafts>(() => ({
       await erase(draft);
       show(othersThan(id));
     }),
+  renameDraft: (id, title) =>
+    inTurn(async () => {
+      const draft = findDraft(id);
+      if (!draft) return;
+      await storeTake({ ...draft, title });
+      show([{ ...draft, title }, ...othersThan(id)]);
+    }),
 }));
+
+useSession.subscribe((state, before) => {
+  if (viewerId(state) !== viewerId(before)) show(useDrafts.getState().drafts);
+});
+
+/** Gives an account the takes of its former owners. */
+export function claimTakes(ownerId: string, formerOwners: (string | null)[]): Promise<void> {
+  const claimed = <Take extends StoredTake>(take: Take): Take =>
+    formerOwners.includes(take.ownerId ?? null) ? { ...take, ownerId } : take;
+  return inTurn(async () => {
+    for (const take of await readTakes())
+      if (claimed(take) !== take) await storeTake(claimed(take));
+    show(useDrafts.getState().drafts.map(claimed));
+  });
+}
+
+export function eraseTakesOf(ownerId: string): Promise<void> {
+  return inTurn(async () => {
+    for (const take of await readTakes()) if (take.ownerId === ownerId) await erase(take);
+    show(useDrafts.getState().drafts.filter((draft) => draft.ownerId !== ownerId));
+  });
+}
+
+function withOwner(take: StoredTake): StoredTake {
+  return { ...take, ownerId: take.ownerId ?? accountId() ?? undefined };
+}
 
 function findDraft(id: string): Draft | undefined {
   return useDrafts.getState().drafts.find((draft) => draft.id === id);
@@ -50,7 +85,7 @@ function othersThan(id: string): Draft[] {
 }
 
 function show(drafts: Draft[]): void {
-  const free = drafts.filter(({ id }) => !inUse.has(id));
+  const free = drafts.filter((draft) => !inUse.has(draft.id) && isVisibleTo(viewerId(), draft));
   useDrafts.setState({ drafts: free.sort((a, b) => b.createdAt.localeCompare(a.createdAt)) });
 }
 
@@ -72,7 +107,7 @@ async function loadDrafts(): Promise<void> {
     const drafts: Draft[] = [];
     for (const take of await readTakes()) {
       const hasFile = (await audioSize(take.path)) !== null;
-      if (inUse.has(take.id)) continue;
+      if (inUse.has(take.id) || !isVisibleTo(viewerId(), take)) continue;
       const durationSec = take.durationSec ?? unstoredSec.get(take.id);
       if (isOwnedByAnalysis(take) || (durationSec !== undefined && !hasFile)) {
         await forgetTake(take.id).catch(() => undefined);
@@ -91,7 +126,7 @@ async function loadDrafts(): Promise<void> {
 /** Notes a take before its first sound is recorded. Rejects if the device cannot store the note. */
 export function openTake(take: StoredTake): Promise<void> {
   inUse.add(take.id);
-  return storeTake(take);
+  return storeTake(withOwner(take));
 }
 
 export function measureTake({ path }: StoredTake): Promise<Measurement> {
@@ -107,7 +142,7 @@ export function closeTake(take: StoredTake, length: Measurement): Promise<TakeRe
       await erase(take).catch(() => undefined);
       return length === 'unplayable' ? 'lost' : 'empty';
     }
-    const draft = { ...take, durationSec: length };
+    const draft = { ...withOwner(take), durationSec: length };
     await storeTake(draft).catch(() => unstoredSec.set(take.id, length));
     show([draft, ...othersThan(take.id)]);
     return 'saved';
@@ -115,7 +150,7 @@ export function closeTake(take: StoredTake, length: Measurement): Promise<TakeRe
 }
 
 /**
- * Hides a draft while it is analysed. Its key outlives the attempt, and loading then decides: an
+ * Hides a draft while it is analyzed. Its key outlives the attempt, and loading then decides: an
  * analysis that names the file owns it, and otherwise it is a draft again. So it is after a kill.
  */
 export async function lendDraft(id: string, analyze: () => Promise<unknown>): Promise<void> {

@@ -4,13 +4,14 @@ import type { ReactElement } from 'react';
 import { Group } from '@/components/Group';
 import { Row } from '@/components/Row';
 
-import { signOut } from './accountActions';
+import { deleteAccount, deleteSyncedHistory, signOut } from './accountActions';
+import { ActionRow } from './ActionRow';
 import { useAccountGroup } from './useAccountGroup';
 
 const openSignIn = (): void => router.push('/sign-in');
 
 export function AccountGroup(): ReactElement {
-  const { email, isSignedIn, syncSummary, canDelete, deleteHistory } = useAccountGroup();
+  const { email, isSignedIn, isOffline, syncSummary, isFull } = useAccountGroup();
   if (!email) {
     return (
       <Group
@@ -21,20 +22,23 @@ export function AccountGroup(): ReactElement {
       </Group>
     );
   }
+  const deletion = { destructive: true, icon: 'delete', disabled: isOffline } as const;
   return (
     <Group title="Account">
       <Row icon="account" title={email} detail={syncSummary} />
-      {!isSignedIn && <Row icon="sync" title="Sign in again" onPress={openSignIn} />}
-      <Row icon="signOut" title="Sign out" onPress={signOut} />
-      {isSignedIn && (
+      {isFull && (
         <Row
-          destructive
-          icon="delete"
-          title="Delete synced history"
-          disabled={!canDelete}
-          onPress={deleteHistory}
+          icon="warning"
+          title="Your account is full"
+          detail="What does not fit stays on this device. Delete analyses that you no longer need, and uploads go on by themselves."
         />
       )}
+      {!isSignedIn && <Row icon="sync" title="Sign in again" onPress={openSignIn} />}
+      <ActionRow icon="signOut" title="Sign out" action={signOut} />
+      {isSignedIn && (
+        <ActionRow {...deletion} title="Delete synced history" action={deleteSyncedHistory} />
+      )}
+      {isSignedIn && <ActionRow {...deletion} title="Delete account" action={deleteAccount} />}
     </Group>
   );
 }

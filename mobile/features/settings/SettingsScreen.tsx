@@ -7,7 +7,8 @@ import { Page } from '@/components/layout/Page';
 import { tellUser } from '@/components/Prompts';
 import { Row } from '@/components/Row';
 import { Selector } from '@/components/Selector';
-import { SAVE_FAILED } from '@/features/analyses/analysisActions';
+import { openPrivacyPage } from '@/features/account/api';
+import { explainUnsaved } from '@/features/analyses/analysisActions';
 
 import { AccountGroup } from './AccountGroup';
 import { setTheme, type ThemeChoice, useSettings } from './settingsStore';
@@ -20,7 +21,7 @@ const THEMES = [
 ] as const;
 
 function chooseTheme(theme: ThemeChoice): void {
-  setTheme(theme).catch(() => tellUser('Not saved', SAVE_FAILED));
+  setTheme(theme).catch((error) => tellUser('Not saved', explainUnsaved(error)));
 }
 
 export function SettingsScreen(): ReactElement {
@@ -36,6 +37,12 @@ export function SettingsScreen(): ReactElement {
       <StorageGroup />
       <Group title="About">
         <Row icon="tuner" title="Tuner reference" value="A4 = 440 Hz" />
+        <Row
+          icon="lock"
+          title="Privacy"
+          detail="What is stored, and for how long"
+          onPress={openPrivacyPage}
+        />
         <Row icon="info" title="Version" value={Constants.expoConfig?.version} />
       </Group>
     </Page>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Group } from '@/components/Group';
 import { Row } from '@/components/Row';
 
+import { ActionRow } from './ActionRow';
 import { clearCache, eraseOnlyCopies } from './storageActions';
 import { useStorageGroup } from './useStorageGroup';
 
@@ -11,19 +12,19 @@ export function StorageGroup(): ReactElement {
   return (
     <Group title="Storage">
       <Row icon="storage" title="Storage used" value={used} />
-      <Row
+      <ActionRow
         icon="synced"
         title="Clear local cache"
         detail="Removes only what your account also has"
-        onPress={clearCache}
+        action={clearCache}
       />
       {onlyHere && (
-        <Row
+        <ActionRow
           destructive
           icon="delete"
           title="Erase what is only here"
           detail={`${onlyHere} with no other copy`}
-          onPress={eraseOnlyCopies}
+          action={eraseOnlyCopies}
         />
       )}
     </Group>

@@ -1,29 +1,36 @@
-import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useSession } from '@/features/account/sessionStore';
 import { analysisStore } from '@/features/analyses/analysisStore';
-import type { Row } from '@/features/analyses/storedRow';
+import { type Row, rowsOf } from '@/features/analyses/storedRow';
 import { formatCount } from '@/features/core/formatCount';
 import { useIsOffline } from '@/features/core/network';
-import { useHasSyncFailed } from '@/features/sync/syncEngine';
-import { needsAudioUpload, needsPush, rowsOf } from '@/features/sync/syncRules';
-
-import { deleteSyncedHistory } from './accountActions';
+import { type SyncStanding, useSyncStanding } from '@/features/sync/syncEngine';
+import { needsAudioUpload, needsPush, needsTimelineUpload } from '@/features/sync/syncRules';
 
 interface AccountGroupState {
   email: string | null;
   isSignedIn: boolean;
+  isOffline: boolean;
   syncSummary: string;
-  canDelete: boolean;
-  deleteHistory: () => void;
+  /** Some audio stays on this device for want of room. */
+  isFull: boolean;
 }
 
-function describeSync(rows: Row[], trouble: string | null): string {
-  const changes = rows.filter(needsPush).length;
+function describeStanding(
+  { hasFailed, hasSynced }: SyncStanding,
+  isOffline: boolean,
+): string | null {
+  if (isOffline) return 'Offline';
+  if (hasFailed) return 'Sync failed';
+  return hasSynced ? null : 'Syncing…';
+}
+
+function describeSync(rows: Row[], standing: string | null): string {
+  const changes = rows.filter((row) => needsPush(row) || needsTimelineUpload(row)).length;
   const files = rows.filter(needsAudioUpload).length;
   const parts = [
-    trouble,
+    standing,
     changes > 0 && `${formatCount(changes, 'change')} waiting`,
     files > 0 && `${formatCount(files, 'audio file')} to upload`,
   ];
@@ -33,21 +40,16 @@ function describeSync(rows: Row[], trouble: string | null): string {
 export function useAccountGroup(): AccountGroupState {
   const { session, account } = useSession();
   const isOffline = useIsOffline();
-  const hasFailed = useHasSyncFailed();
-  const [isDeleting, setIsDeleting] = useState(false);
-  const failure = hasFailed ? 'Sync failed' : null;
-  const trouble = session ? (isOffline ? 'Offline' : failure) : 'Sync has stopped';
+  const sync = useSyncStanding();
+  const standing = session ? describeStanding(sync, isOffline) : 'Sync has stopped';
   const syncSummary = useStore(analysisStore.rows, (rows) =>
-    account ? describeSync(rowsOf(rows, account.userId), trouble) : '',
+    account ? describeSync(rowsOf(rows, account.userId), standing) : '',
   );
   return {
     email: account?.email ?? null,
     isSignedIn: session !== null,
+    isOffline,
     syncSummary,
-    canDelete: !isOffline && !isDeleting,
-    deleteHistory() {
-      setIsDeleting(true);
-      void deleteSyncedHistory().finally(() => setIsDeleting(false));
-    },
+    isFull: sync.isAccountFull,
   };
 }

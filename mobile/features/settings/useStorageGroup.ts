@@ -1,11 +1,10 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
 
-import { analysisStore, useVisibleAnalyses } from '@/features/analyses/analysisStore';
-import { storedAudioBytes } from '@/features/core/files/storedBytes';
+import { useVisibleAnalyses } from '@/features/analyses/analysisStore';
 import { useDrafts } from '@/features/record/draftStore';
 
-import { describeOnlyHere, formatBytes } from './localData';
+import { describeOnlyHere, formatBytes, storedBytes } from './localData';
 
 interface StorageGroupState {
   used: string;
@@ -33,8 +32,8 @@ export function useStorageGroup(): StorageGroupState {
   useEffect(() => {
     if (!isFocused) return;
     const timer = setTimeout(() => {
-      Promise.all([storedAudioBytes(), analysisStore.storedBytes()]).then(
-        ([audio, rows]) => setUsed(formatBytes(audio + rows)),
+      storedBytes().then(
+        (bytes) => setUsed(formatBytes(bytes)),
         () => setUsed('Unknown'),
       );
     }, SETTLE_MS);

@@ -1,41 +1,65 @@
-import { serverRecordSchema } from '@key-and-tempo/contract';
+import {
+  accountUsageSchema,
+  changeCheckAnswerSchema,
+  editTimes,
+  fitTitle,
+  MIME_TYPE_BY_FORMAT,
+  serverRecordSchema,
+} from '@key-and-tempo/contract';
 import { z } from 'zod';
 
-import { postAnalysis } from '@/features/analyses/api';
-import { requestJson } from '@/features/core/api/client';
+import type { LocalAnalysis } from '@/features/analyses/localAnalysis';
+import { recordFromRow } from '@/features/analyses/mergeRecord';
+import { requestJson, uploadFile } from '@/features/core/api/client';
 
 import type { SyncServer } from './syncContext';
 
 const pageSchema = z.compile(z.array(serverRecordSchema));
+const ANSWERS_RECORD = { schema: serverRecordSchema };
+
+/** The whole record with each field's time, so that sending it twice or late does no harm. */
+export function putBody(row: LocalAnalysis): object {
+  // A title from before the rules for titles would be refused at every sync.
+  return { ...recordFromRow(row), title: fitTitle(row.title), fieldTimes: editTimes(row) };
+}
 
 export const syncServer: SyncServer = {
-  list: (since, { token, signal }) =>
-    requestJson({
-      method: 'GET',
-      path: `/analyses?since=${encodeURIComponent(since ?? '')}`,
-      schema: pageSchema,
-      token,
-      signal,
-    }),
-  put: (body, { token, signal }) =>
-    requestJson({
+  list(since, caller) {
+    const path = `/analyses?since=${encodeURIComponent(since ?? '')}`;
+    return requestJson({ ...caller, method: 'GET', path, schema: pageSchema });
+  },
+  async hasLost(changedAt, caller) {
+    const call = { path: '/analyses/check-changes', schema: changeCheckAnswerSchema };
+    const body = { changedAt: [changedAt] };
+    return (await requestJson({ ...caller, ...call, method: 'POST', body })).lost;
+  },
+  check(ids, caller) {
+    const call = { path: '/analyses/check', schema: pageSchema };
+    return requestJson({ ...caller, ...call, method: 'POST', body: { ids } });
+  },
+  put(row, caller) {
+    const path = `/analyses/${row.id}`;
+    return requestJson({ ...caller, ...ANSWERS_RECORD, method: 'PUT', path, body: putBody(row) });
+  },
+  remove: (id, caller) =>
+    requestJson({ ...caller, ...ANSWERS_RECORD, method: 'DELETE', path: `/analyses/${id}` }),
+  putAudio: ({ id, format }, audioPath, caller) =>
+    uploadFile({
+      ...caller,
+      ...ANSWERS_RECORD,
       method: 'PUT',
-      path: `/analyses/${body.id}`,
-      schema: serverRecordSchema,
-      body,
-      token,
-      signal,
+      path: `/analyses/${id}/audio`,
+      audioPath,
+      mimeType: MIME_TYPE_BY_FORMAT[format],
+      fields: {},
+      onProgress: () => undefined,
     }),
-  remove: (id, { token, signal }) =>
-    requestJson({
-      method: 'DELETE',
-      path: `/analyses/${id}`,
-      schema: serverRecordSchema,
-      token,
-      signal,
-    }),
-  uploadAudio: (analysis, audioPath, { token, signal }) =>
-    postAnalysis(analysis, { audioPath, token, signal, onProgress: () => undefined }),
+  putTimeline({ id, analyzerVersion }, body, caller) {
+    const path = `/analyses/${id}/timeline?analyzerVersion=${analyzerVersion}`;
+    return requestJson({ ...caller, ...ANSWERS_RECORD, method: 'PUT', path, body });
+  },
+  usage: (caller) =>
+    requestJson({ ...caller, method: 'GET', path: '/account', schema: accountUsageSchema }),
 };
 
 export async function deleteAllRecords(token: string): Promise<void> {

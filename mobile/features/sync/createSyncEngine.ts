@@ -1,91 +1,135 @@
-import type { Analysis, Session } from '@key-and-tempo/contract';
 import { createStore, type StoreApi } from 'zustand';
 
-import type { RowChange } from '@/features/analyses/createAnalysisStore';
+import { type Row, syncCursor } from '@/features/analyses/storedRow';
+import { hasErrorCode, RequestFailure } from '@/features/core/api/RequestFailure';
+import { reportUnexpected } from '@/features/core/failures';
 import { createSerialQueue } from '@/features/core/serialQueue';
 
-import { createAudioQueue } from './audioQueue';
-import { lastSyncAt, type SyncDevice } from './syncContext';
-import { syncRecords } from './syncRecords';
+import type { SyncAccount, SyncContext, SyncDevice } from './syncContext';
+import { checkRecords, pull, push } from './syncRecords';
+import { withoutCache } from './syncRules';
+import { createUploader } from './uploadFiles';
 
 export interface SyncStatus {
   isSyncing: boolean;
+  /** This device holds the account's history, as it was at some time. */
+  hasPulled: boolean;
+  /** An exchange has succeeded since launch or sign-in. */
+  hasSynced: boolean;
   /** Attempts that have failed since the last success. */
   failures: number;
+  /** How long the server asked to be left alone, after the last failure. */
+  retryAfterSec: number;
+  isAccountFull: boolean;
 }
+
+const AT_REST: SyncStatus = {
+  isSyncing: false,
+  hasPulled: false,
+  hasSynced: false,
+  failures: 0,
+  retryAfterSec: 0,
+  isAccountFull: false,
+};
 
 export interface SyncEngine {
   status: StoreApi<SyncStatus>;
-  /** Whatever is under way for the session before is abandoned. */
-  setSession(session: Session | null): void;
+  /** Whatever is under way for the account before is abandoned. */
+  setAccount(account: SyncAccount | null): void;
   /** True once a full exchange, begun after this call, has succeeded. It never rejects. */
   sync(): Promise<boolean>;
+  /** True once the rows say what the server really has of them. It never rejects. */
+  verify(): Promise<boolean>;
+  /** Removes what the server confirms that it has. False if it could not be asked. */
+  clearCache(): Promise<boolean>;
   /** Takes rows or their audio off this device only. `keep` returns what stays of each row. */
-  evict(keep: (analysis: Analysis) => Analysis | null): Promise<void>;
+  evict(keep: (row: Row) => Row | null): Promise<void>;
 }
 
-interface Connection {
-  sync: () => Promise<boolean>;
+interface Connection extends Pick<SyncEngine, 'sync' | 'verify'> {
   close: () => void;
 }
 
 export function createSyncEngine(device: SyncDevice): SyncEngine {
   const { store, storage } = device;
-  const status = createStore<SyncStatus>(() => ({ isSyncing: false, failures: 0 }));
+  const status = createStore<SyncStatus>(() => AT_REST);
   const inTurn = createSerialQueue();
-  let session: Session | null = null;
+  let account: SyncAccount | null = null;
   let connection: Connection | null = null;
 
-  function connect({ userId, idToken }: Session): Connection {
+  function connect(to: SyncAccount): Connection {
     const controller = new AbortController();
-    const { signal } = controller;
-    const context = { ...device, ownerId: userId, token: idToken, signal };
-    const sendAudio = createAudioQueue(context);
+    const context: SyncContext = { ...device, ...to, signal: controller.signal };
+    const note = (change: Partial<SyncStatus>): void =>
+      void (context.signal.aborted || status.setState(change));
     // Requests that come during an exchange share the one after it.
     let next: Promise<boolean> | null = null;
+    const sync = (): Promise<boolean> => (next ??= inTurn(exchange));
+    const sendFiles = createUploader(context, {
+      onRoomKnown: (isAccountFull) => note({ isAccountFull }),
+      onRecordLost: () => void sync(),
+    });
 
     async function exchange(): Promise<boolean> {
       next = null;
-      if (signal.aborted) return false;
-      status.setState({ isSyncing: true });
-      const succeeded = await syncRecords(context).then(
-        () => true,
-        () => false,
-      );
-      if (signal.aborted) return false;
-      status.setState(({ failures }) => ({
-        isSyncing: false,
-        failures: succeeded ? 0 : failures + 1,
-      }));
-      if (succeeded) sendAudio();
-      return succeeded;
+      if (context.signal.aborted) return false;
+      note({ isSyncing: true });
+      try {
+        note({ hasPulled: !!(await syncCursor(storage, to.ownerId).read())?.isWhole });
+        await store.claim(to.ownerId, to.formerOwners);
+        await pull(context);
+        note({ hasPulled: true });
+        // A row that the server refuses must not hold back the files of the others.
+        await push(context).finally(sendFiles);
+      } catch (error) {
+        reportUnexpected(error);
+        note({
+          isSyncing: false,
+          failures: status.getState().failures + 1,
+          retryAfterSec: (error instanceof RequestFailure && error.retryAfterSec) || 0,
+          ...(hasErrorCode(error, 'account_full') && { isAccountFull: true }),
+        });
+        return false;
+      }
+      note({ isSyncing: false, hasSynced: true, failures: 0 });
+      return !context.signal.aborted;
     }
 
-    return { sync: () => (next ??= inTurn(exchange)), close: () => controller.abort() };
+    const verify = (): Promise<boolean> =>
+      inTurn(() => checkRecords(context)).then(
+        () => !context.signal.aborted,
+        (error: unknown) => (reportUnexpected(error), false),
+      );
+
+    return { sync, verify, close: () => controller.abort() };
   }
 
-  function setSession(next: Session | null): void {
+  function setAccount(next: SyncAccount | null): void {
     connection?.close();
-    session = next;
+    account = next;
     connection = next && connect(next);
-    status.setState({ isSyncing: false, failures: 0 });
+    status.setState(AT_REST);
   }
 
-  const analyses = (): Analysis[] =>
-    Object.values(store.rows.getState()).filter((row) => row.syncState !== 'deleted');
+  const evict: SyncEngine['evict'] = (keep) => {
+    setAccount(account);
+    return inTurn(() =>
+      store.apply((rows) => Object.values(rows).map((row) => [row.id, keep(row)])),
+    );
+  };
+  const verify = async (): Promise<boolean> => connection?.verify() ?? false;
 
   return {
     status,
-    setSession,
+    setAccount,
+    evict,
+    verify,
     sync: async () => connection?.sync() ?? false,
-    evict(keep) {
-      setSession(session);
-      return inTurn(async () => {
-        // First, so that a crash cannot leave rows missing behind a cursor that has passed them.
-        const owners = new Set(analyses().flatMap((row) => (keep(row) ? [] : (row.ownerId ?? []))));
-        for (const ownerId of owners) await lastSyncAt(storage, ownerId).erase();
-        await store.apply(() => analyses().map((row): RowChange => [row.id, keep(row)]));
-      });
+    async clearCache() {
+      const ownerId = account?.ownerId;
+      if (!(await verify())) return false;
+      await evict((row) => (row.ownerId === ownerId ? withoutCache(row) : row));
+      return true;
     },
   };
 }

@@ -1,20 +1,32 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
 
-import { analysisStore } from '@/features/analyses/analysisStore';
-import { clock } from '@/features/core/clock';
+import { analysisStore, jobQueue } from '@/features/analyses/analysisStore';
 import { audioSize } from '@/features/core/files/audioFiles';
 
 import { syncServer } from './api';
-import { createSyncEngine } from './createSyncEngine';
+import { createSyncEngine, type SyncStatus } from './createSyncEngine';
 
 export const syncEngine = createSyncEngine({
   store: analysisStore,
   storage: AsyncStorage,
+  uploads: jobQueue.storing,
   server: syncServer,
   hasAudio: async (path) => (await audioSize(path)) !== null,
-  now: clock.now,
 });
+
+export type SyncStanding = Omit<SyncStatus, 'failures' | 'retryAfterSec'> & { hasFailed: boolean };
+
+export function useSyncStanding(): SyncStanding {
+  return useStore(
+    syncEngine.status,
+    useShallow(({ failures, retryAfterSec: _wait, ...rest }) => ({
+      ...rest,
+      hasFailed: failures > 0,
+    })),
+  );
+}
 
 export function useHasSyncFailed(): boolean {
   return useStore(syncEngine.status, ({ failures }) => failures > 0);

@@ -87,6 +87,10 @@ export class File {
     disk.files.set(this.uri, content.length);
     disk.contents.set(this.uri, content);
   }
+  async text() {
+    if (!this.exists) throw new Error('The file does not exist');
+    return disk.contents.get(this.uri);
+  }
   delete() {
     if (!disk.files.delete(this.uri)) throw new Error('The file does not exist');
   }

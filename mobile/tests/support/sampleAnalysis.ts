@@ -1,9 +1,14 @@
-import type { Analysis } from '@key-and-tempo/contract';
+import { ANALYZER_VERSION, editTimes, type Timeline } from '@key-and-tempo/contract';
+
+import type { LocalAnalysis } from '@/features/analyses/localAnalysis';
+import { encodeValue } from '@/features/core/storedValue';
+
+import { File, Paths } from './fakeFileSystem';
 
 let count = 0;
 
 /** A guest's finished analysis in A minor, each with its own id and a later date than the last. */
-export function sampleAnalysis(changes: Partial<Analysis> = {}): Analysis {
+export function sampleAnalysis(changes: Partial<LocalAnalysis> = {}): LocalAnalysis {
   count += 1;
   const createdAt = new Date(Date.UTC(2026, 2, 1, 12, count)).toISOString();
   return {
@@ -31,6 +36,12 @@ export function sampleAnalysis(changes: Partial<Analysis> = {}): Analysis {
     transposeSemitones: 0,
     keyOverride: null,
     bpmOverride: null,
+    capoFret: null,
+    editedAt: editTimes({ editedAt: {}, updatedAt: changes.updatedAt ?? createdAt }),
+    analyzerVersion: ANALYZER_VERSION,
+    hasTimeline: false,
+    localTimelinePath: null,
+    isInBatch: false,
     status: 'done',
     errorCode: null,
     createdAt,
@@ -39,4 +50,18 @@ export function sampleAnalysis(changes: Partial<Analysis> = {}): Analysis {
     syncState: 'local',
     ...changes,
   };
+}
+
+export const SAMPLE_TIMELINE: Timeline = {
+  beats: [1, 2, 3, 4].map((inBar) => ({ sec: (inBar - 1) / 2, inBar })),
+  chords: [{ startSec: 0, endSec: 2, root: 9, quality: 'min' }],
+  keys: [{ startSec: 0, endSec: 2, tonic: 9, mode: 'minor' }],
+  waveform: [0.2, 1],
+};
+
+/** Puts the timeline on the fake disk, and gives the row that names it. */
+export function withTimeline(row: LocalAnalysis, timeline = SAMPLE_TIMELINE): LocalAnalysis {
+  const localTimelinePath = `timelines/${row.id}.${row.analyzerVersion}.json`;
+  new File(Paths.document, localTimelinePath).write(encodeValue(timeline));
+  return { ...row, localTimelinePath };
 }

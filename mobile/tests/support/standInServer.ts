@@ -14,9 +14,12 @@ export const standInServer = {
   uploads: [] as Record<string, any>[],
   /** How long each tenth of a file takes to send. */
   tenthMs: 10,
+  /** What its answers carry. */
+  timeline: null,
+  headers: {} as Record<string, string>,
 
   reset() {
-    Object.assign(this, { script: [], uploads: [], tenthMs: 10 });
+    Object.assign(this, { script: [], uploads: [], tenthMs: 10, timeline: null, headers: {} });
   },
 
   async receiveUpload(upload) {
@@ -36,8 +39,15 @@ export const standInServer = {
     // A token stands for the account of the same name.
     const ownerId = upload.headers.Authorization?.replace('Bearer ', '') ?? null;
     const stored = ownerId && { ownerId, syncState: 'synced', remoteAudioPath: 'stored' };
-    const body = JSON.stringify(sampleAnalysis({ ...upload.parameters, ...stored }));
-    return { status: 200, body, headers: {} };
+    const createdAt = new Date().toISOString();
+    const record = sampleAnalysis({
+      ...upload.parameters,
+      ...stored,
+      createdAt,
+      updatedAt: createdAt,
+    });
+    const body = JSON.stringify({ ...record, timeline: this.timeline });
+    return { status: 200, body, headers: this.headers };
   },
 };
 

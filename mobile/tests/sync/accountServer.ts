@@ -3,62 +3,87 @@ import { STATUS_BY_ERROR_CODE } from '@key-and-tempo/contract';
 import { beginSession, useSession } from '@/features/account/sessionStore';
 
 import { keychain } from '../support/fakeSecureStore';
+import { SAMPLE_TIMELINE, sampleAnalysis } from '../support/sampleAnalysis';
 import { standInServer } from '../support/standInServer';
 import { serverRules } from './serverRules';
 
 export const CODE = '123456';
+const GUEST = { session: null, account: null, visitors: [] };
 
 /**
- * Answers the app's requests by the backend's own sync rules, and starts it as a guest. A token
- * stands for the account of the same name, which is the first part of its address.
+ * Answers the app's requests by `serverRules`, and starts it as a guest. A token stands for the
+ * account of the same name, which is the first part of its address unless `userIds` has another.
  */
-export function accountServer() {
-  const rules = serverRules();
+export function accountServer(options = {}) {
+  const rules = serverRules(options);
   /** `failure` is an error code for every answer, or `down`. */
-  const server = { ...rules, requests: [], failure: null };
+  const server = { ...rules, requests: [], failure: null, userIds: {}, revoked: [] };
 
-  function route(request, token, body, since) {
-    const id = request.split('/')[2];
-    if (request === 'POST /auth/verify') {
-      const userId = body.email.split('@')[0];
-      return body.code === CODE ? { userId, idToken: userId } : 'unauthorized';
-    }
-    if (request.startsWith('POST /auth')) return {};
-    if (request.startsWith('GET')) return rules.list(token, since);
-    if (request.startsWith('PUT')) return rules.put(token, body);
-    return id ? rules.remove(token, id) : rules.removeAll(token).then((deleted) => ({ deleted }));
+  async function route(request, token, body, query) {
+    const id = request.match(/[\da-f-]{36}/)?.[0];
+    const routes = {
+      'POST /auth/code': () => ({ expiresInSec: 600 }),
+      'POST /auth/verify'() {
+        const userId = server.userIds[body.email] ?? body.email.split('@')[0];
+        return body.code === CODE ? { userId, idToken: userId } : 'unauthorized';
+      },
+      'POST /auth/sign-out': () => (server.revoked.push(token), {}),
+      'GET /account': () => rules.usage(token),
+      'DELETE /account': () => rules.removeAll(token).then(() => ({})),
+      'GET /analyses': () => rules.list(token, query.get('since')),
+      'DELETE /analyses': async () => ({ deleted: await rules.removeAll(token) }),
+      'POST /analyses': () =>
+        token ? rules.upload(token, body) : { ...sampleAnalysis(body), timeline: SAMPLE_TIMELINE },
+      'POST /analyses/check': () => rules.check(token, body.ids),
+      'POST /analyses/check-changes': async () => ({
+        lost: await rules.hasLost(token, body.changedAt[0]),
+      }),
+      'PUT /analyses/ID': () => rules.putBody(token, body),
+      'DELETE /analyses/ID': () => rules.remove(token, id),
+      'POST /analyses/ID/analyze': () => rules.analyze(token, id),
+      'PUT /analyses/ID/audio': () => rules.putAudio(token, { id }),
+      'GET /analyses/ID/timeline': async () => (await rules.timeline(token, id)) ?? 'not_found',
+      'PUT /analyses/ID/timeline': () =>
+        rules.putTimeline(token, { id, analyzerVersion: +query.get('analyzerVersion') }, body),
+    };
+    return routes[request.replace(id, 'ID')]();
   }
 
-  const tokenIn = (headers) => headers.Authorization?.replace('Bearer ', '');
-
-  globalThis.fetch = async (url, { method, headers, body }) => {
+  async function answer(method, url, headers, body) {
     const { pathname, searchParams } = new URL(url);
     const request = `${method} ${pathname}`;
     server.requests.push(request);
     if (server.failure === 'down') throw new Error('Could not connect to the server');
-    const answer =
-      server.failure ??
-      (await route(request, tokenIn(headers), body && JSON.parse(body), searchParams.get('since')));
-    const isError = typeof answer === 'string';
+    const token = headers.Authorization?.replace('Bearer ', '');
+    // A guest's upload has no token to refuse.
+    const failure = server.failure === 'unauthorized' && !token ? null : server.failure;
+    const value =
+      failure ?? (await route(request, token, body, searchParams).catch(({ code }) => code));
+    const isError = typeof value === 'string';
     return {
-      status: isError ? STATUS_BY_ERROR_CODE[answer] : 200,
-      headers: new Map(answer === 'rate_limited' ? [['retry-after', '1500']] : []),
-      text: async () => JSON.stringify(isError ? { errorCode: answer, message: answer } : answer),
+      status: isError ? STATUS_BY_ERROR_CODE[value] : 200,
+      headers: value === 'rate_limited' ? { 'retry-after': '1500' } : {},
+      body: JSON.stringify(isError ? { errorCode: value, message: value } : value),
     };
+  }
+
+  globalThis.fetch = async (url, { method, headers, body }) => {
+    const raw = await answer(method, url, headers, body && JSON.parse(body));
+    return { ...raw, headers: new Map(Object.entries(raw.headers)), text: async () => raw.body };
   };
-  jest.spyOn(standInServer, 'receiveUpload').mockImplementation(async (upload) => {
-    const form = { ...upload.parameters, format: 'mp3', sizeBytes: upload.size };
-    const record = await rules.upload(tokenIn(upload.headers), form);
-    return { status: 200, body: JSON.stringify(record), headers: {} };
-  });
+  jest
+    .spyOn(standInServer, 'receiveUpload')
+    .mockImplementation(({ httpMethod, url, headers, parameters }) =>
+      answer(httpMethod, url, headers, parameters),
+    );
 
   keychain.clear();
-  useSession.setState({ session: null, account: null });
+  useSession.setState(GUEST);
   return server;
 }
 
 /** Stores a session as an earlier launch would have. */
 export async function storeSession(userId) {
   await beginSession({ userId, idToken: userId }, `${userId}@example.com`);
-  useSession.setState({ session: null, account: null });
+  useSession.setState(GUEST);
 }

@@ -1,9 +1,10 @@
-import { errorBodySchema } from '@key-and-tempo/contract';
+import { errorBodySchema, STATUS_BY_ERROR_CODE } from '@key-and-tempo/contract';
 import type { z } from 'zod';
 
+import { reportUnexpected } from '../failures';
 import { useIsOffline } from '../network';
 import { API_URL } from './address';
-import { RequestFailure } from './RequestFailure';
+import { RequestFailure, type RequestFailureCode } from './RequestFailure';
 import { sendFile } from './sendFile';
 import type { FileUpload, RawAnswer } from './transport';
 
@@ -21,12 +22,17 @@ export function observeApi(next: ApiObserver | null): void {
   observer = next;
 }
 
-interface Call<Answer> {
-  path: string;
-  schema: z.ZodType<Answer>;
+export interface Caller {
   /** Each call names its token, so none can be sent as an account that signed in later. */
   token: string | null;
   signal?: AbortSignal;
+  /** This call used the last of the client's allowance, which returns after `waitSec`. */
+  onAllowanceSpent?: (waitSec: number) => void;
+}
+
+interface Call<Answer> extends Caller {
+  path: string;
+  schema: z.ZodType<Answer>;
 }
 
 export function authorization(token: string | null): Record<string, string> {
@@ -53,7 +59,8 @@ export function requestJson<Answer>(
 }
 
 export function uploadFile<Answer>(
-  call: Call<Answer> & Pick<FileUpload, 'audioPath' | 'mimeType' | 'fields' | 'onProgress'>,
+  call: Call<Answer> &
+    Pick<FileUpload, 'method' | 'audioPath' | 'mimeType' | 'fields' | 'onProgress'>,
 ): Promise<Answer> {
   return exchange(call, (signal, noteProgress) =>
     sendFile({
@@ -93,23 +100,38 @@ async function exchange<Answer>(
   throw new RequestFailure(useIsOffline.getState() ? 'offline' : 'unreachable');
 }
 
-function interpret<Answer>({ schema, token }: Call<Answer>, answer: RawAnswer): Answer {
-  if (answer.status >= 300) {
-    const refusal = parseBody(errorBodySchema, answer);
-    if (token && refusal.errorCode === 'unauthorized') observer?.onTokenRefused(token);
-    throw new RequestFailure(refusal.errorCode, Number(answer.header('retry-after')) || null);
+function interpret<Answer>(call: Call<Answer>, answer: RawAnswer): Answer {
+  if (answer.header('x-ratelimit-remaining') === '0') {
+    call.onAllowanceSpent?.(Number(answer.header('x-ratelimit-reset')) || 0);
   }
-  const value = parseBody(schema, answer);
+  const body = parseJson(answer.body);
+  if (answer.status >= 300) {
+    const code = errorBodySchema.safeParse(body).data?.errorCode ?? refusalByProxy(answer.status);
+    if (call.token && code === 'unauthorized') observer?.onTokenRefused(call.token);
+    throw new RequestFailure(code, Number(answer.header('retry-after')) || null);
+  }
+  // Not our server's answer: a Wi-Fi login, say.
+  if (body === undefined) throw new RequestFailure('unreachable');
+  const value = call.schema.safeParse(body);
+  if (!value.success) {
+    reportUnexpected(new TypeError('The server’s answer breaks the contract.'));
+    throw new RequestFailure('internal');
+  }
   const serverTime = Date.parse(answer.header('date') ?? '');
   if (serverTime) observer?.onServerTime(serverTime);
-  return value;
+  return value.data;
 }
 
-function parseBody<Value>(schema: z.ZodType<Value>, { body }: RawAnswer): Value {
+/** A proxy refuses with a page of its own, so only its status says why. */
+function refusalByProxy(status: number): RequestFailureCode {
+  const codes = ['too_large', 'rate_limited'] as const;
+  return codes.find((code) => STATUS_BY_ERROR_CODE[code] === status) ?? 'unreachable';
+}
+
+function parseJson(text: string): unknown {
   try {
-    return schema.parse(body ? JSON.parse(body) : undefined);
+    return JSON.parse(text);
   } catch {
-    // Not our server's answer: a proxy's error page, or a Wi-Fi login.
-    throw new RequestFailure('unreachable');
+    return undefined;
   }
 }

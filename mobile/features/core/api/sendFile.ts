@@ -6,6 +6,7 @@ import type { FileUpload, RawAnswer } from './transport';
 /** Streams from disk. `fetch` would build the whole form in memory. */
 export async function sendFile(upload: FileUpload): Promise<RawAnswer> {
   const { status, body, headers } = await documentFile(upload.audioPath).upload(upload.url, {
+    httpMethod: upload.method,
     uploadType: UploadType.MULTIPART,
     fieldName: 'file',
     mimeType: upload.mimeType,

@@ -11,7 +11,7 @@ export async function sendFile(upload: FileUpload): Promise<RawAnswer> {
 
   return new Promise((resolve, reject) => {
     const request = new XMLHttpRequest();
-    request.open('POST', upload.url);
+    request.open(upload.method, upload.url);
     for (const [name, value] of Object.entries(upload.headers))
       request.setRequestHeader(name, value);
     request.upload.onprogress = ({ loaded, total }) => upload.onProgress(loaded / total);

@@ -5,6 +5,7 @@ export interface RawAnswer {
 }
 
 export interface FileUpload {
+  method: 'POST' | 'PUT';
   url: string;
   /** Relative to the app's audio files. */
   audioPath: string;
