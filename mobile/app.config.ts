@@ -4,6 +4,7 @@ import type { ExpoConfig } from 'expo/config';
 import { withGradleProperties } from 'expo/config-plugins';
 
 import { version } from './package.json';
+import { withBackups } from './plugins/withBackups';
 import { PALETTES } from './theme/palettes';
 
 // A development build has its own id and scheme, so it installs beside a release.
@@ -51,7 +52,7 @@ const config: ExpoConfig = {
         enableBackgroundPlayback: false,
       },
     ],
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
@@ -72,7 +73,7 @@ const STORAGE_LIMIT = {
   value: '200',
 } as const;
 
-export default withGradleProperties(config, (gradle) => {
+export default withGradleProperties(withBackups(config), (gradle) => {
   gradle.modResults = [
     ...gradle.modResults.filter((item) => !('key' in item) || item.key !== STORAGE_LIMIT.key),
     STORAGE_LIMIT,

@@ -1,12 +1,14 @@
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { PromptHost } from '@/components/Prompts';
 import { loadSession } from '@/features/account/sessionStore';
-import { analysisStore, jobQueue } from '@/features/analyses/analysisStore';
+import { analysisStore, forgetAudioLeftBehind, jobQueue } from '@/features/analyses/analysisStore';
 import { resumeAnalyses } from '@/features/analyses/pipeline';
 import { clock } from '@/features/core/clock';
+import { reportUnexpected } from '@/features/core/failures';
 import { watchNetwork } from '@/features/core/network';
 import { loadSettings } from '@/features/settings/settingsStore';
 
@@ -19,6 +21,7 @@ async function loadDevice(): Promise<void> {
   await Promise.all([loadSettings(), clock.load(), jobQueue.load(), analysisStore.load()]);
   const owners = Object.values(analysisStore.rows.getState()).flatMap((row) => row.ownerId ?? []);
   await loadSession([...new Set(owners)]);
+  if (Platform.OS === 'android') await forgetAudioLeftBehind().catch(reportUnexpected);
   resumeAnalyses();
 }
 

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { accountId, isVisibleTo, useSession, viewerId } from '@/features/account/sessionStore';
 import { clock } from '@/features/core/clock';
-import { removeAudio } from '@/features/core/files/audioFiles';
+import { audioSize, removeAudio } from '@/features/core/files/audioFiles';
 import { readTextFile, writeTextFile } from '@/features/core/files/textFiles';
 
 import { createAnalysisStore } from './createAnalysisStore';
@@ -20,6 +20,19 @@ export const analysisStore = createAnalysisStore({
 });
 
 export const jobQueue = createJobQueue(AsyncStorage);
+
+/** Android's cloud backup brings no copies of chosen files, so one missing means that all may be. */
+export async function forgetAudioLeftBehind(): Promise<void> {
+  const copies = Object.values(analysisStore.rows.getState())
+    .filter(isAnalysis)
+    .filter((row) => row.sourceType === 'upload' && row.status === 'done' && row.localAudioPath);
+  const missing: LocalAnalysis[] = [];
+  for (const row of copies) {
+    if ((await audioSize(row.localAudioPath!)) === null) missing.push(row);
+    else if (missing.length === 0) return;
+  }
+  await analysisStore.apply(() => missing.map((row) => [row.id, { ...row, localAudioPath: null }]));
+}
 
 export function visibleAnalyses(
   rows: Rows = analysisStore.rows.getState(),
