@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 
 import { tellUser } from '@/components/Prompts';
 import type { LocalAnalysis } from '@/features/analyses/localAnalysis';
+import { isDeviceFull, reportUnexpected } from '@/features/core/failures';
 import { openAudio } from '@/features/core/files/audioFiles';
 import { fileNameFor, type OutgoingFile } from '@/features/core/files/sharedFile';
 import { shareFile } from '@/features/core/files/shareFile';
@@ -10,10 +11,25 @@ import type { OpenAudio } from '@/features/core/files/types';
 
 import { analysesAsCsv } from './csv';
 
-export const NOT_SHARED = {
-  title: 'Couldn’t share this',
-  detail: 'This device’s storage may be full. Free some space, then try again.',
-};
+export interface ShareFailure {
+  title: string;
+  detail: string;
+}
+
+/** Names an error for the user, and reports it if it is a fault of the app's. */
+export function describeShareFailure(error: unknown, { isDownload = false } = {}): ShareFailure {
+  if (isDeviceFull(error)) {
+    return {
+      title: 'No room to share this',
+      detail: 'Free some space on this device, then try again.',
+    };
+  }
+  if (isDownload) {
+    return { title: 'Couldn’t download the audio', detail: 'Check your connection and try again.' };
+  }
+  reportUnexpected(error);
+  return { title: 'Couldn’t share this', detail: 'Something went wrong. Try again.' };
+}
 
 export async function shareAudio(
   file: Omit<OutgoingFile, 'content'>,
@@ -29,8 +45,9 @@ let isSharing = false;
 async function shareOnce(share: () => Promise<void>): Promise<void> {
   if (isSharing) return;
   isSharing = true;
-  await share().catch(() => void tellUser(NOT_SHARED.title, NOT_SHARED.detail));
+  const failure = await share().catch((error: unknown) => describeShareFailure(error));
   isSharing = false;
+  if (failure) await tellUser(failure.title, failure.detail);
 }
 
 export function shareAsCsv(analyses: LocalAnalysis[]): Promise<void> {
