@@ -10,6 +10,7 @@ import { ListCell } from '@/components/layout/ListPage';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { deleteAnalysis } from '@/features/analyses/analysisActions';
+import { type Whereabouts, whereabouts } from '@/features/analyses/describeAnalysis';
 import type { LocalAnalysis } from '@/features/analyses/localAnalysis';
 import { retryAnalysis, useJobs } from '@/features/analyses/pipeline';
 import { canRetry, describeFailure } from '@/features/analyze/failures';
@@ -24,18 +25,21 @@ const SOURCES = {
   record: { icon: 'microphone', label: 'Recording' },
 } as const;
 
-const WHEREABOUTS: Record<LocalAnalysis['syncState'], { icon: IconName; label: string }> = {
+const WHEREABOUTS: Record<Whereabouts, { icon: IconName; label: string }> = {
   local: { icon: 'device', label: 'On this device' },
-  dirty: { icon: 'sync', label: 'Waiting to sync' },
+  waiting: { icon: 'sync', label: 'Waiting to sync' },
+  audioWaiting: { icon: 'sync', label: 'Audio not uploaded' },
   synced: { icon: 'synced', label: 'Synced' },
 };
 
+const WORK = { copying: 'Waiting…', waiting: 'Waiting…', sending: 'Analyzing…' };
 const ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 const HistoryRow = memo(function HistoryRow(item: AnalysisItem): ReactElement {
   const { analysis, group, remark, isFirst, isLast } = item;
   const { id, title, status, sourceType } = analysis;
-  const isWorking = useJobs((jobs) => id in jobs);
+  const phase = useJobs((jobs) => jobs[id]?.phase);
+  const isWorking = phase !== undefined;
   const isOffline = useIsOffline();
   const source = SOURCES[sourceType];
   const remove = (): Promise<boolean> => deleteAnalysis(analysis);
@@ -63,7 +67,7 @@ const HistoryRow = memo(function HistoryRow(item: AnalysisItem): ReactElement {
                   <Findings analysis={analysis} />
                 ) : (
                   <Text variant="subtitle" tone={isWorking ? 'accent' : 'danger'}>
-                    {isWorking ? 'Analyzing…' : describeFailure(analysis).headline}
+                    {isWorking ? WORK[phase] : describeFailure(analysis).headline}
                   </Text>
                 )}
                 {remark ? (
@@ -94,7 +98,7 @@ const HistoryRow = memo(function HistoryRow(item: AnalysisItem): ReactElement {
 
 function DateAndPlace({ analysis }: { analysis: LocalAnalysis }): ReactElement {
   const { createdAt } = analysis;
-  const { icon, label } = WHEREABOUTS[analysis.status === 'done' ? analysis.syncState : 'local'];
+  const { icon, label } = WHEREABOUTS[whereabouts(analysis)];
   return (
     <View className="flex-row flex-wrap items-center gap-x-2">
       <Text variant="detail" tone="faint">

@@ -1,15 +1,14 @@
 import { startOfToday } from 'date-fns/startOfToday';
 import { useMemo, useState, useSyncExternalStore } from 'react';
-import { useStore } from 'zustand';
 
 import { askUser } from '@/components/Prompts';
-import { useSession } from '@/features/account/sessionStore';
+import { accountId, useSession } from '@/features/account/sessionStore';
 import { useVisibleAnalyses } from '@/features/analyses/analysisStore';
 import { countAnalyses } from '@/features/analyses/describeAnalysis';
 import { useIsForeground } from '@/features/core/foreground';
 import { useIsOffline } from '@/features/core/network';
 import { shareAsCsv } from '@/features/export/share';
-import { syncEngine, useHasSyncFailed } from '@/features/sync/syncEngine';
+import { syncEngine, useSyncStanding } from '@/features/sync/syncEngine';
 
 import { type AnalysisItem, asItems, type Order, sortAnalyses } from './historyItems';
 import { searchFor } from './search';
@@ -33,7 +32,7 @@ interface HistoryScreenState {
 
 function useCachedReason(): string | null {
   const isOffline = useIsOffline();
-  const hasFailed = useHasSyncFailed();
+  const { hasFailed } = useSyncStanding();
   const hasLapsed = useSession(({ session, account }) => !session && !!account);
   if (isOffline) return 'You are offline.';
   if (hasLapsed) return 'Sign in again in Settings to sync.';
@@ -87,10 +86,8 @@ export function useHistoryScreen(): HistoryScreenState {
   }, [sorted, query]);
 
   const cachedReason = useCachedReason();
-  const isAwaited = useStore(
-    syncEngine.status,
-    ({ isSyncing }) => isSyncing && analyses.length === 0,
-  );
+  const hasAccount = useSession((state) => accountId(state) !== null);
+  const isAwaited = !useSyncStanding().hasPulled && hasAccount;
   const whileAwaited = cachedReason ? 'notFetched' : 'loading';
 
   return {

@@ -121,6 +121,28 @@ test('another account’s rows are hidden, on Result too', async () => {
   expect([rows(), server.live('ann')]).toEqual([[], []]);
 });
 
+test('an account whose history has not arrived is not told that it has none', async () => {
+  await storeSession('ann');
+  server.failure = 'down';
+  await renderApp('/history');
+  expect(screen.getByText('Your history is not on this device')).toBeOnTheScreen();
+  server.failure = null;
+  await passTime(5000);
+  expect(screen.getByText('No analyses yet')).toBeOnTheScreen();
+});
+
+test('a row does not read "Synced" while its only audio is on this device', async () => {
+  const kept = { ownerId: 'ann', syncState: 'synced', localAudioPath: 'a.mp3' };
+  await storeSession('ann');
+  server.failure = 'down';
+  await renderApp('/history', [
+    sampleAnalysis(kept),
+    sampleAnalysis({ ...kept, remoteAudioPath: 'a' }),
+  ]);
+  expect(rows()[0]).toHaveTextContent(/Synced/);
+  expect(rows()[1]).toHaveTextContent(/Audio not uploaded/);
+});
+
 test('the banner shows offline and after a failed sync, which is tried again', async () => {
   await storeSession('ann');
   server.failure = 'down';
