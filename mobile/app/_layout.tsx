@@ -4,6 +4,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { TapShield } from '@/components/tapGuard';
+import { AwakeWhileAnalyzing } from '@/features/analyze/JobProgress';
 import { startCrashReports } from '@/features/core/crashReports';
 import { AppProviders } from '@/providers/AppProviders';
 
@@ -15,6 +16,7 @@ export default function RootLayout(): ReactElement {
   return (
     <AppProviders>
       <Stack screenOptions={{ headerShown: false }} />
+      <AwakeWhileAnalyzing />
       <TapShield />
     </AppProviders>
   );

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
@@ -5,83 +6,107 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
+import { deleteAnalysis } from '@/features/analyses/analysisActions';
 import { useAnalysis } from '@/features/analyses/analysisStore';
-import { isFaultOfFile } from '@/features/analyses/localAnalysis';
-import { useJobs } from '@/features/analyses/pipeline';
+import {
+  currentBpm,
+  currentKey,
+  describeBpm,
+  describeKey,
+} from '@/features/analyses/describeAnalysis';
+import type { LocalAnalysis } from '@/features/analyses/localAnalysis';
+import { type Job, useJobs } from '@/features/analyses/pipeline';
 import { useIsOffline } from '@/features/core/network';
 import { useTheme } from '@/theme/ThemeScope';
 
-import { describeFailure } from './failures';
+import { canRetry, describeFailure } from './failures';
+import { describeJob, PauseNote, ProgressBar } from './JobProgress';
 
 interface AnalysisStatusProps {
   id: string;
   onRetry: () => void;
+  /** The user has cancelled or removed the analysis, so a page about it has nothing left to show. */
+  onLeave?: () => void;
 }
 
-/** Progress with Cancel, or the failure with Retry. Nothing once the analysis is done or gone. */
-export function AnalysisStatus({ id, onRetry }: AnalysisStatusProps): ReactElement | null {
+/** Progress with Cancel, the failure with its way out, or the result. Nothing once the row is gone. */
+export function AnalysisStatus({ id, onRetry, onLeave }: AnalysisStatusProps): ReactElement | null {
   const analysis = useAnalysis(id);
   const job = useJobs((jobs) => jobs[id]);
-  const isOffline = useIsOffline();
-  if (!analysis || analysis.status === 'done') return null;
-
-  if (job) {
-    return (
-      <Card className="gap-4">
-        <Text variant="row" numberOfLines={2}>
-          {analysis.title}
-        </Text>
-        <Progress uploaded={job.uploaded} />
-        <Button kind="muted" label="Cancel" onPress={job.cancel} />
-      </Card>
-    );
-  }
-
-  const { headline, detail } = describeFailure(analysis);
+  if (!analysis) return null;
   return (
     <Card className="gap-3">
       <Text variant="row" numberOfLines={2}>
         {analysis.title}
       </Text>
-      <Notice title={headline} detail={detail} />
-      <Button
-        kind={isFaultOfFile(analysis.errorCode) ? 'muted' : 'filled'}
-        label="Retry"
-        disabled={isOffline}
-        onPress={onRetry}
-      />
+      {job ? (
+        <Working job={job} onLeave={onLeave} />
+      ) : analysis.status === 'done' ? (
+        <Ready analysis={analysis} />
+      ) : (
+        <Failed analysis={analysis} onRetry={onRetry} onLeave={onLeave} />
+      )}
     </Card>
   );
 }
 
-function Progress({ uploaded }: { uploaded: number }): ReactElement {
+function Working({ job, onLeave }: { job: Job; onLeave?: () => void }): ReactElement {
   const { colors } = useTheme();
-  const percent = Math.floor(100 * uploaded);
-  const isUploading = percent < 100;
+  function cancel(): void {
+    onLeave?.();
+    job.cancel();
+  }
   return (
-    <View className="gap-3">
+    <>
       <View className="flex-row items-center gap-2">
         <ActivityIndicator aria-hidden color={colors.accent} />
         <Text aria-live="polite" variant="subtitle" tone="secondary" className="flex-1">
-          {isUploading ? 'Uploading…' : 'Analyzing key and tempo…'}
+          {describeJob(job)}
         </Text>
-        {isUploading && (
+        {job.phase === 'sending' && job.uploaded < 1 && (
           <Text tabular variant="subtitle" tone="faint">
-            {percent}%
+            {Math.floor(100 * job.uploaded)}%
           </Text>
         )}
       </View>
-      <View
-        accessible
-        role="progressbar"
-        aria-label="Upload"
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        className="h-1.5 overflow-hidden rounded-full bg-line"
-      >
-        <View className="h-full rounded-full bg-accent" style={{ width: `${percent}%` }} />
-      </View>
-    </View>
+      <ProgressBar label="Upload" fraction={job.uploaded} />
+      <PauseNote />
+      <Button kind="muted" label="Cancel" className="mt-1" onPress={cancel} />
+    </>
+  );
+}
+
+function Ready({ analysis }: { analysis: LocalAnalysis }): ReactElement {
+  const findings = `${describeKey(currentKey(analysis))} · ${describeBpm(currentBpm(analysis))}`;
+  return (
+    <>
+      <Notice hue="good" icon="check" title="Analysis finished" detail={findings} />
+      <Button
+        kind="tinted"
+        label="Open result"
+        onPress={() => router.navigate(`/result/${analysis.id}`)}
+      />
+    </>
+  );
+}
+
+function Failed(
+  props: Omit<AnalysisStatusProps, 'id'> & { analysis: LocalAnalysis },
+): ReactElement {
+  const { analysis, onRetry, onLeave } = props;
+  const isOffline = useIsOffline();
+  const { headline, detail } = describeFailure(analysis);
+  async function remove(): Promise<void> {
+    if (await deleteAnalysis(analysis)) onLeave?.();
+  }
+  return (
+    <>
+      <Notice title={headline} detail={detail} />
+      {canRetry(analysis) ? (
+        <Button label="Retry" disabled={isOffline} onPress={onRetry} />
+      ) : (
+        <Button kind="muted" label="Remove from History" onPress={remove} />
+      )}
+    </>
   );
 }

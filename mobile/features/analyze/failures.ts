@@ -1,4 +1,4 @@
-import { MIN_DURATION_SEC, refuseFile } from '@key-and-tempo/contract';
+import { MAX_FILE_BYTES, MIN_DURATION_SEC, refuseFile } from '@key-and-tempo/contract';
 
 import {
   type FailureCode,
@@ -18,9 +18,19 @@ export const DEVICE_FULL: Failure = {
   detail: 'Its storage may be full. Free some space, then try again.',
 };
 
+export const UNREADABLE: Failure = {
+  headline: 'Couldn’t open that file',
+  detail: 'If it is stored in the cloud, download it to this device and choose it again.',
+};
+
 const SERVER_FAULT: Failure = {
   headline: 'Something went wrong',
   detail: 'The server could not finish the analysis. Try again.',
+};
+
+const REFUSED_ON_THE_WAY: Failure = {
+  headline: 'Too large for this server',
+  detail: 'It takes less than the app’s 200 MB. Choose a smaller copy, such as an MP3 or M4A.',
 };
 
 const FAILURES: Partial<Record<string, Failure>> = {
@@ -51,16 +61,26 @@ const FAILURES: Partial<Record<string, Failure>> = {
   },
   audio_missing: {
     headline: 'The audio is not on this device',
-    detail: 'Delete this entry and choose the file again.',
+    detail: 'Choose the file again in Analyze, and it takes this entry’s place.',
   },
+  copy_failed: UNREADABLE,
   device_full: DEVICE_FULL,
+  unexpected: { headline: 'Something went wrong', detail: 'The app met a fault. Try again.' },
 } satisfies Partial<Record<FailureCode, Failure>>;
 
-export function describeFailure({ errorCode, fileName }: LocalAnalysis): Failure {
+export function describeFailureCode(code: string | null): Failure {
+  return FAILURES[code ?? ''] ?? SERVER_FAULT;
+}
+
+export function describeFailure({ errorCode, fileName, sizeBytes }: LocalAnalysis): Failure {
+  // A proxy in front of the server may have a lower limit.
+  if (errorCode === 'too_large' && sizeBytes > 0 && sizeBytes <= MAX_FILE_BYTES) {
+    return REFUSED_ON_THE_WAY;
+  }
   if (errorCode === 'too_large' || errorCode === 'unsupported_format') {
     return refuseFile(errorCode, fileName);
   }
-  return FAILURES[errorCode ?? ''] ?? SERVER_FAULT;
+  return describeFailureCode(errorCode);
 }
 
 /** Whether a row without a result has any hope in being sent again. */

@@ -1,63 +1,100 @@
-import { checkAudioFile, titleFromFileName } from '@key-and-tempo/contract';
+import { type AudioFormat, checkAudioFile, titleFromFileName } from '@key-and-tempo/contract';
 import { useRef, useState } from 'react';
 
 import { useSession } from '@/features/account/sessionStore';
-import { pickFile } from '@/features/core/files/pickFile';
+import { failureCodeOf } from '@/features/analyses/localAnalysis';
+import { type AudioInput, startAnalyses } from '@/features/analyses/pipeline';
+import { pickFiles } from '@/features/core/files/pickFiles';
 import type { PickedFile } from '@/features/core/files/types';
+import { formatCount } from '@/features/core/formatCount';
 import { useIsOffline } from '@/features/core/network';
 
-import { DEVICE_FULL, type Failure } from './failures';
+import { describeFailureCode, type Failure, UNREADABLE } from './failures';
 import { type AnalysisRun, useAnalysisRun } from './useAnalysisRun';
+import { type Batch, useBatch } from './useBatch';
 
-const UNREADABLE: Failure = {
-  headline: 'Couldn’t open that file',
-  detail: 'If it is stored in the cloud, download it to this device and choose it again.',
-};
+export const MAX_FILES = 200;
 
-interface AnalyzeScreenState {
+export interface AnalyzeScreenState {
+  /** A file that was chosen alone. */
   run: AnalysisRun;
-  /** Why the last file was turned away before any upload. */
+  batch: Batch;
+  /** Why the last choice was turned away before any upload. */
   refusal: Failure | null;
   isOffline: boolean;
   isSignedIn: boolean;
-  chooseFile: () => Promise<void>;
+  chooseFiles: () => Promise<void>;
+}
+
+function asInput(file: PickedFile, format: AudioFormat): AudioInput {
+  const details = {
+    title: titleFromFileName(file.name),
+    sourceType: 'upload' as const,
+    fileName: file.name,
+    format,
+    sizeBytes: Math.max(0, file.sizeBytes ?? 0),
+  };
+  return { details, audio: file };
 }
 
 export function useAnalyzeScreen(): AnalyzeScreenState {
   const run = useAnalysisRun();
+  const batch = useBatch();
   const [refusal, setRefusal] = useState<Failure | null>(null);
   const isPicking = useRef(false);
 
-  async function analyze(file: PickedFile): Promise<void> {
-    run.dismiss();
-    const check = checkAudioFile(file);
-    setRefusal(check.ok ? null : check);
-    if (!check.ok) return file.discard();
-    const details = {
-      title: titleFromFileName(file.name),
-      sourceType: 'upload' as const,
-      fileName: file.name,
-      format: check.format,
-      sizeBytes: Math.max(0, file.sizeBytes ?? 0),
-    };
-    await run.start({ details, audio: file }).catch(() => setRefusal(DEVICE_FULL));
+  function refuse(files: PickedFile[], reason: Failure): void {
+    setRefusal(reason);
+    for (const file of files) file.discard();
   }
 
-  async function chooseFile(): Promise<void> {
+  async function analyzeOne(file: PickedFile): Promise<void> {
+    const check = checkAudioFile(file);
+    if (check.ok) await run.start(asInput(file, check.format));
+    else refuse([file], check);
+  }
+
+  async function analyzeMany(files: PickedFile[]): Promise<void> {
+    const checked = files.map((file) => ({ file, check: checkAudioFile(file) }));
+    const runs = await startAnalyses(
+      checked.flatMap(({ file, check }) => (check.ok ? asInput(file, check.format) : [])),
+    );
+    batch.add(
+      checked.map(({ file, check }) =>
+        check.ok ? { id: runs.shift()!.id } : { fileName: file.name, headline: check.headline },
+      ),
+    );
+    for (const { file, check } of checked) if (!check.ok) file.discard();
+  }
+
+  async function chooseFiles(): Promise<void> {
     // The system refuses a second picker while one is opening.
     if (isPicking.current) return;
     isPicking.current = true;
-    const file = await pickFile().catch(() => setRefusal(UNREADABLE));
+    const files = await pickFiles().catch(() => setRefusal(UNREADABLE));
     isPicking.current = false;
-    if (!file) return;
-    await analyze(file);
+    if (!files?.length) return;
+
+    run.dismiss();
+    setRefusal(null);
+    if (files.length > MAX_FILES) {
+      return refuse(files, {
+        headline: `Choose up to ${MAX_FILES} files at a time`,
+        detail: `You chose ${formatCount(files.length, 'file')}, so none was started. More can be added while the first ones run.`,
+      });
+    }
+    const isAlone = files.length === 1 && batch.counts.working === 0;
+    await (isAlone ? analyzeOne(files[0]) : analyzeMany(files)).catch((error: unknown) =>
+      refuse(files, describeFailureCode(failureCodeOf(error))),
+    );
   }
 
   return {
     run,
+    batch,
     refusal,
     isOffline: useIsOffline(),
     isSignedIn: useSession(({ session }) => session !== null),
-    chooseFile,
+    chooseFiles,
   };
 }

@@ -1,4 +1,4 @@
-import { getDocumentAsync } from 'expo-document-picker';
+import { type DocumentPickerAsset, getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
@@ -6,10 +6,12 @@ import { documentFile } from './documentFile';
 import { PICKER_OPTIONS } from './pickerOptions';
 import type { PickedFile } from './types';
 
-/** Null when the user closes the picker. */
-export async function pickFile(): Promise<PickedFile | null> {
-  const asset = (await getDocumentAsync(PICKER_OPTIONS)).assets?.[0];
-  if (!asset) return null;
+/** Empty when the user closes the picker. */
+export async function pickFiles(): Promise<PickedFile[]> {
+  return (await getDocumentAsync(PICKER_OPTIONS)).assets?.map(asPickedFile) ?? [];
+}
+
+function asPickedFile(asset: DocumentPickerAsset): PickedFile {
   const picked = new File(asset.uri);
   // iOS hands over a copy that is ours to move. Android hands over the user's own file.
   const isCopy = Platform.OS === 'ios';
@@ -36,6 +38,8 @@ async function copyWhole(source: File, destination: File): Promise<void> {
   const partial = new File(Paths.cache, destination.name);
   try {
     await source.copy(partial);
+    // A cloud provider may serve its file through a pipe, which copies as nothing, without an error.
+    if (partial.size === 0) throw new Error('The copy is empty.');
     await partial.move(destination);
   } catch (error) {
     if (partial.exists) partial.delete();

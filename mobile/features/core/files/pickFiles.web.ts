@@ -5,15 +5,13 @@ import { blobStore } from './blobStore.web';
 import { PICKER_OPTIONS } from './pickerOptions';
 import type { PickedFile } from './types';
 
-export async function pickFile(): Promise<PickedFile | null> {
-  const asset = (await getDocumentAsync(PICKER_OPTIONS)).assets?.[0];
-  if (!asset?.file) return null;
-  const { file, uri } = asset;
-  return {
-    name: file.name,
-    sizeBytes: file.size,
-    mimeType: file.type,
+export async function pickFiles(): Promise<PickedFile[]> {
+  const { assets } = await getDocumentAsync(PICKER_OPTIONS);
+  return (assets ?? []).map(({ name, size, mimeType, file, uri }) => ({
+    name,
+    sizeBytes: size ?? null,
+    mimeType: mimeType ?? null,
     keepAs: (path) => set(path, file, blobStore),
     discard: () => URL.revokeObjectURL(uri),
-  };
+  }));
 }
