@@ -7,7 +7,6 @@ import {
   withAndroidManifest,
   withDangerousMod,
   withInfoPlist,
-  withPlugins,
 } from 'expo/config-plugins';
 
 // Android takes all that a rule does not exclude: the rows' database, the takes and the timelines.
@@ -58,4 +57,4 @@ const withAndroidRuleFiles: ConfigPlugin = (config) =>
 
 /** Makes rows and takes move to a new phone together, and leaves the token behind. */
 export const withBackups: ConfigPlugin = (config) =>
-  withPlugins(config, [withIosBackup, withAndroidRuleNames, withAndroidRuleFiles]);
+  withIosBackup(withAndroidRuleNames(withAndroidRuleFiles(config)));

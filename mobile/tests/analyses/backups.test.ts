@@ -11,7 +11,7 @@ import { disk } from '../support/fakeFileSystem';
 import { renderApp } from '../support/renderApp';
 import { sampleAnalysis } from '../support/sampleAnalysis';
 
-const { mods } = withBackups({ name: 'App', slug: 'app', _internal: { projectRoot: '.' } });
+const { mods } = withBackups({ name: 'App', slug: 'app' });
 const run = async (mod, modResults, modRequest = {}) =>
   (await mod({ modResults, modRequest: { ...modRequest, nextMod: (config) => config } }))
     .modResults;
