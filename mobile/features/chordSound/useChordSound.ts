@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 
-import { prepareForPlayback } from '@/features/core/microphone/audioSession';
+import { prepareForChord } from '@/features/core/microphone/audioSession';
 import type { Harmony } from '@/features/theory/chords';
 
 import { playSamples } from './speaker';
@@ -22,7 +22,7 @@ export function useChordSound(tuningCents: number | null): ChordSound {
   const play = useCallback(
     async (chord: Harmony) => {
       try {
-        await prepareForPlayback();
+        await prepareForChord();
         playSamples(strum(chord, tuningCents ?? 0), SAMPLE_RATE);
         setHasFailed(false);
       } catch {

@@ -63,6 +63,7 @@ export function beginTake({ onReading, onEnded }: TakeListener): Take {
       result = length.then((seconds) => closeTake(take, seconds));
     },
     onDisplaced: () => onEnded('interrupted'),
+    mixes: true,
   };
 
   return {

@@ -2,10 +2,13 @@ import { setAudioModeAsync } from 'expo-audio';
 
 import {
   holdMicrophone,
+  prepareForChord,
   prepareForPlayback,
   releaseMicrophone,
 } from '@/features/core/microphone/audioSession';
 import { problemOf } from '@/features/core/microphone/problem';
+
+import { microphone } from '../support/fakeMicrophone';
 
 let log: string[];
 beforeEach(() => (log = []));
@@ -28,6 +31,14 @@ test('starts and stops queue, and a late release does not close the new holder',
     interruptionMode: 'doNotMix',
     allowsRecording: false,
   });
+});
+
+test('a chord lets other music play on, and is not left quiet by the tuner', async () => {
+  const tuner = userNamed('tuner', async () => void (microphone.isMeasuring = true));
+  await holdMicrophone(tuner);
+  await releaseMicrophone(tuner);
+  await prepareForChord();
+  expect(microphone).toMatchObject({ mixes: true, allowsRecording: false, isMeasuring: false });
 });
 
 test('a user that fails to open is closed once', async () => {

@@ -1,5 +1,5 @@
 import { act } from '@testing-library/react-native';
-import { requestRecordingPermissionsAsync } from 'expo-audio';
+import { requestRecordingPermissionsAsync, setAudioModeAsync } from 'expo-audio';
 import { Paths } from 'expo-file-system';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { openSettings } from 'expo-linking';
@@ -168,6 +168,16 @@ test.each([
   await passTime(1500);
   expectText('Recording');
   await stopRecording();
+});
+
+test('a song that another app plays goes on during and after a take', async () => {
+  await recordFor(6);
+  await stopRecording();
+  const modes = jest.mocked(setAudioModeAsync).mock.calls.map(([mode]) => mode);
+  expect(modes).toMatchObject([
+    { allowsRecording: true, interruptionMode: 'mixWithOthers' },
+    { allowsRecording: false, interruptionMode: 'mixWithOthers' },
+  ]);
 });
 
 test('records with the phone’s microphone when a Bluetooth headset is connected', async () => {

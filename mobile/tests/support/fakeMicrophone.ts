@@ -6,6 +6,10 @@ const fresh = () => ({
   answer: 'granted' as 'granted' | 'denied' | Promise<'granted' | 'denied'>,
   hardware: 'free' as 'free' | 'busy' | 'missing',
   allowsRecording: false,
+  /** On iOS, a recorder or player that starts without this stops another app's music. */
+  mixes: true,
+  /** The tuner's stream turns it on, and only a mode with no options turns it off. */
+  isMeasuring: false,
   route: 'MicrophoneBuiltIn',
   levelDb: -20,
 });
@@ -25,4 +29,6 @@ export const requestRecordingPermissionsAsync = jest.fn(async () => {
 
 export const setAudioModeAsync = jest.fn(async (mode) => {
   microphone.allowsRecording = mode.allowsRecording;
+  microphone.mixes = mode.interruptionMode === 'mixWithOthers';
+  microphone.isMeasuring &&= microphone.mixes || microphone.allowsRecording;
 });

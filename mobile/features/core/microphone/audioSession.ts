@@ -9,24 +9,30 @@ export interface MicrophoneUser {
   close: () => Promise<void> | void;
   /** Called after `close` when the microphone was taken away, not released. */
   onDisplaced?: () => void;
+  /** Another app's music plays on, so that it can be recorded. */
+  mixes?: boolean;
 }
 
 const inTurn = createSerialQueue();
 let holder: MicrophoneUser | null = null;
 
 // iOS resets every field that is left out.
-function setMode(allowsRecording: boolean): Promise<void> {
+function setMode(allowsRecording: boolean, mixes = false): Promise<void> {
   return setAudioModeAsync({
     playsInSilentMode: true,
-    interruptionMode: 'doNotMix',
+    interruptionMode: mixes ? 'mixWithOthers' : 'doNotMix',
     allowsRecording,
   });
 }
 
 async function closeHolder(): Promise<void> {
   const closing = holder;
+  if (!closing) return;
   holder = null;
-  await closing?.close();
+  await closing.close();
+  // iOS stays in its recording mode until told. The tuner's also plays quietly, and only a mode
+  // that does not mix clears it. Every playback sets the mode again, so a failure can pass.
+  await setMode(false, closing.mixes).catch(() => undefined);
 }
 
 async function displaceHolder(): Promise<void> {
@@ -43,7 +49,7 @@ export function holdMicrophone(user: MicrophoneUser): Promise<void> {
   return inTurn(async () => {
     if (holder === user) return;
     await displaceHolder();
-    await setMode(true);
+    await setMode(true, user.mixes);
     holder = user;
     try {
       await user.open();
@@ -61,10 +67,19 @@ export function releaseMicrophone(user: MicrophoneUser): Promise<void> {
   });
 }
 
-/** Call before every playback: iOS stays record-only after the microphone has been used. */
-export function prepareForPlayback(): Promise<void> {
+function takeSpeaker(mixes: boolean): Promise<void> {
   return inTurn(async () => {
     await displaceHolder();
-    await setMode(false);
+    await setMode(false, mixes);
   });
+}
+
+/** Call each time before a song or a take plays. It stops another app's music. */
+export function prepareForPlayback(): Promise<void> {
+  return takeSpeaker(false);
+}
+
+/** Call each time before a chord sounds. Whatever is playing, in any app, plays on. */
+export function prepareForChord(): Promise<void> {
+  return takeSpeaker(true);
 }
