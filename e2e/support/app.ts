@@ -3,7 +3,7 @@ import { dirname } from 'node:path';
 
 import AxeBuilder from '@axe-core/playwright';
 import type { Analysis } from '@key-and-tempo/contract';
-import { expect, type Page, test } from '@playwright/test';
+import { expect, type FileChooser, type Page, test } from '@playwright/test';
 
 import { writeAudioFile } from '../../backend/tests/audio/encode';
 import { type SongOptions, synthesizeSong } from '../../backend/tests/audio/synth';
@@ -31,10 +31,10 @@ export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name }).click();
 }
 
-export async function chooseFile(page: Page, path: string) {
+export async function chooseFile(page: Page, files: Parameters<FileChooser['setFiles']>[0]) {
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Choose file').click();
-  await (await chooser).setFiles(path);
+  await (await chooser).setFiles(files);
 }
 
 /** From the Analyze tab to the Result of a generated song, through the real backend. */

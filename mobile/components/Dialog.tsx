@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
+import { CuedScrollView } from './CuedScrollView';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
@@ -15,8 +16,8 @@ interface DialogProps {
 export function Dialog({ title, message, onClose, children }: DialogProps): ReactElement {
   return (
     <Overlay label={title} className="items-center justify-center px-4" onClose={onClose}>
-      <View className="max-h-[88%] w-full max-w-[320px] rounded-card bg-card">
-        <ScrollView keyboardShouldPersistTaps="handled">
+      <View className="max-h-[88%] w-full max-w-[320px] overflow-hidden rounded-card bg-card">
+        <CuedScrollView ground="card">
           <View className="gap-2 p-5">
             <Text role="heading" aria-level={2} variant="lead" className="text-center">
               {title}
@@ -28,7 +29,7 @@ export function Dialog({ title, message, onClose, children }: DialogProps): Reac
             )}
             <View className="mt-2 gap-2">{children}</View>
           </View>
-        </ScrollView>
+        </CuedScrollView>
       </View>
     </Overlay>
   );

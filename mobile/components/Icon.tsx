@@ -26,6 +26,7 @@ const SYMBOLS = {
   lower: ['arrow.down', 'arrow_downward'],
   microphone: ['mic', 'mic'],
   microphoneOff: ['mic.slash', 'mic_off'],
+  moreBelow: ['chevron.down', 'keyboard_arrow_down'],
   offline: ['wifi.slash', 'wifi_off'],
   raise: ['arrow.up', 'arrow_upward'],
   search: ['magnifyingglass', 'search'],

@@ -12,16 +12,19 @@ interface Question<Answer> {
 }
 
 interface OpenQuestion extends Question<unknown> {
+  id: number;
   settle: (answer: unknown) => void;
 }
 
 const useQuestions = create<OpenQuestion[]>(() => []);
+let askedCount = 0;
 
 /** Shows a dialog and gives the chosen answer, or null when it is dismissed. */
 export function askUser<const Answer>(question: Question<Answer>): Promise<Answer | null> {
   return new Promise((resolve) => {
     const open: OpenQuestion = {
       ...question,
+      id: ++askedCount,
       settle(answer) {
         useQuestions.setState((waiting) => waiting.filter((other) => other !== open), true);
         resolve(answer as Answer | null);
@@ -48,9 +51,10 @@ export async function tellUser(title: string, message: string): Promise<void> {
 export function PromptHost(): ReactElement | null {
   const question = useQuestions((waiting) => waiting.at(0));
   if (!question) return null;
-  const { title, message, choices, dismissLabel = 'Cancel', settle } = question;
+  const { id, title, message, choices, dismissLabel = 'Cancel', settle } = question;
   return (
-    <Dialog title={title} message={message} onClose={() => settle(null)}>
+    // Each question gets new buttons, so a tap meant for the last one cannot answer it.
+    <Dialog key={id} title={title} message={message} onClose={() => settle(null)}>
       {choices.map(({ label, answer, kind }) => (
         <Button key={label} label={label} kind={kind} onPress={() => settle(answer)} />
       ))}

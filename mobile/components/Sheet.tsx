@@ -1,8 +1,11 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 
+import { CuedScrollView } from './CuedScrollView';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -10,6 +13,7 @@ import { Text } from './Text';
 interface SheetProps {
   title: string;
   subtitle?: string;
+  /** The close button, a tap outside, or a drag down. */
   onClose: () => void;
   /** The sheet's actions, which stay in reach while the rest scrolls. */
   footer: ReactNode;
@@ -17,13 +21,31 @@ interface SheetProps {
 }
 
 const SLIDE_DISTANCE = 160;
+const SLIDE = { duration: 220 };
+/** A drag closes the sheet if it would pass this distance, had it run on for `COAST_SEC`. */
+const CLOSING_DISTANCE = 100;
+const COAST_SEC = 0.1;
+/** In a lower window the sheet takes nearly all the height, and packs its frame tightly. */
+const ROOMY_HEIGHT = 500;
 
 /** Mount it to show it. */
 export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const isRoomy = height >= ROOMY_HEIGHT;
   const drop = useSharedValue(SLIDE_DISTANCE);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
-  useEffect(() => drop.set(withTiming(0, { duration: 220 })), [drop]);
+  useEffect(() => drop.set(withTiming(0, SLIDE)), [drop]);
+
+  const drag = Gesture.Pan()
+    .withTestId('sheet-drag')
+    .activeOffsetY([-6, 6])
+    .onUpdate(({ translationY }) => drop.set(Math.max(0, translationY)))
+    .onEnd(({ translationY, velocityY }, isReleased) => {
+      if (isReleased && translationY + COAST_SEC * velocityY > CLOSING_DISTANCE) {
+        drop.set(withTiming(height, SLIDE, () => scheduleOnRN(onClose)));
+      } else drop.set(withTiming(0, SLIDE));
+    });
 
   return (
     <Overlay
@@ -32,26 +54,36 @@ export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps
       onClose={onClose}
       onPressOutside={onClose}
     >
-      <Animated.View style={[styles.frame, slide]}>
+      <Animated.View style={[styles.frame, { maxHeight: isRoomy ? '88%' : '97%' }, slide]}>
         <View className="shrink rounded-t-sheet border border-b-0 border-line bg-page">
-          <View className="mt-2 h-[5px] w-11 self-center rounded-full bg-line" />
-          <View className="flex-row items-start gap-3 px-5 pb-2 pt-2">
-            <View className="flex-1">
-              <Text role="heading" aria-level={2} variant="heading">
-                {title}
-              </Text>
-              {subtitle && (
-                <Text variant="subtitle" tone="faint">
-                  {subtitle}
-                </Text>
-              )}
+          <GestureDetector gesture={drag}>
+            <View collapsable={false} className="web:cursor-grab">
+              <View
+                testID="sheet-handle"
+                className="mt-2 h-[5px] w-11 self-center rounded-full bg-faint opacity-50"
+              />
+              <View className={`flex-row items-start gap-3 px-5 ${isRoomy ? 'py-2' : 'pb-1'}`}>
+                <View className="flex-1">
+                  <Text role="heading" aria-level={2} variant="heading">
+                    {title}
+                  </Text>
+                  {subtitle && (
+                    <Text variant="subtitle" tone="faint">
+                      {subtitle}
+                    </Text>
+                  )}
+                </View>
+                <IconButton raised icon="close" label="Close" onPress={onClose} />
+              </View>
             </View>
-            <IconButton raised icon="close" label="Close" onPress={onClose} />
-          </View>
-          <ScrollView keyboardShouldPersistTaps="handled">
+          </GestureDetector>
+          <CuedScrollView ground="page">
             <View className="gap-3 px-5 py-2">{children}</View>
-          </ScrollView>
-          <View className="px-5 pt-2" style={{ paddingBottom: Math.max(insets.bottom, 16) }}>
+          </CuedScrollView>
+          <View
+            className="px-5 pt-2"
+            style={{ paddingBottom: Math.max(insets.bottom, isRoomy ? 16 : 8) }}
+          >
             {footer}
           </View>
         </View>
@@ -60,4 +92,4 @@ export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps
   );
 }
 
-const styles = StyleSheet.create({ frame: { width: '100%', maxWidth: 560, maxHeight: '88%' } });
+const styles = StyleSheet.create({ frame: { width: '100%', maxWidth: 560 } });
