@@ -6,6 +6,8 @@ const forbid = (name, from, to, more = {}) => ({
 });
 
 const RUNTIME_ONLY = { dependencyTypesNot: ['type-only'] };
+/** A feature, a backend module or a layer. The folders inside one are its own affair. */
+const UNITS = '^(mobile/features|backend/modules|mobile|backend)/(?!features$|modules$)[^/]+$';
 
 export default {
   forbidden: [
@@ -14,6 +16,13 @@ export default {
       severity: 'error',
       from: {},
       to: { circular: true, viaOnly: RUNTIME_ONLY },
+    },
+    {
+      name: 'no-cycles-between-folders',
+      severity: 'error',
+      scope: 'folder',
+      from: { path: UNITS },
+      to: { path: UNITS, circular: true },
     },
     { name: 'imports-resolve', severity: 'error', from: {}, to: { couldNotResolve: true } },
     forbid('source-imports-no-tests', '^(contract|backend|mobile)/', '^[^/]+/tests/'),
@@ -28,6 +37,16 @@ export default {
       'core-knows-no-feature',
       '^mobile/features/core/',
       '^mobile/(features/(?!core/)|components/)',
+    ),
+    forbid(
+      'analyses-know-no-screen',
+      '^mobile/features/analyses/',
+      '^mobile/features/(?!(analyses|account|theory|core)/)',
+    ),
+    forbid(
+      'account-knows-no-feature',
+      '^mobile/features/account/',
+      '^mobile/features/(?!(account|core)/)',
     ),
     forbid(
       'shared-ui-knows-no-feature',

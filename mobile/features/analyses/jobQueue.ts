@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 
-import { hasErrorCode, RequestFailure } from '@/features/core/api/RequestFailure';
+import { RequestFailure } from '@/features/core/api/RequestFailure';
 import { reportUnexpected } from '@/features/core/failures';
 import { storedValue, type ValueStorage } from '@/features/core/storedValue';
 
@@ -56,9 +56,8 @@ interface Entry {
 }
 
 /** Whether the same request may well succeed later. */
-export function mayPass(error: unknown): error is RequestFailure {
-  const codes = ['offline', 'unreachable', 'timeout', 'busy', 'storage_full'] as const;
-  return codes.some((code) => hasErrorCode(error, code));
+export function mayPass({ code }: RequestFailure): boolean {
+  return ['offline', 'unreachable', 'timeout', 'busy', 'storage_full'].includes(code);
 }
 
 /** A job that has failed goes behind the rest, so that one bad file holds back no other. */

@@ -19,11 +19,13 @@ export type AudioDetails = Pick<
   'title' | 'sourceType' | 'fileName' | 'format' | 'sizeBytes'
 >;
 
+/** The times of fields that no one has set. They lose to any edit, however wrong a clock was. */
+export const UNEDITED = editTimes({ editedAt: {}, updatedAt: new Date(0).toISOString() });
+
 export function pendingAnalysis(
   known: AudioDetails &
     Pick<LocalAnalysis, 'id' | 'ownerId' | 'localAudioPath' | 'createdAt' | 'isInBatch'>,
 ): LocalAnalysis {
-  const updatedAt = known.createdAt;
   return localAnalysisSchema.parse({
     ...known,
     durationSec: 0,
@@ -34,8 +36,8 @@ export function pendingAnalysis(
     bpm: null,
     transposeSemitones: 0,
     status: 'pending',
-    updatedAt,
-    editedAt: editTimes({ editedAt: {}, updatedAt }),
+    updatedAt: known.createdAt,
+    editedAt: UNEDITED,
     syncState: 'local',
   });
 }

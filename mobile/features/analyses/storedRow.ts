@@ -1,4 +1,4 @@
-import { analysisIdSchema, EDIT_FIELDS, instantSchema } from '@key-and-tempo/contract';
+import { analysisIdSchema, editTimes, instantSchema } from '@key-and-tempo/contract';
 import { z } from 'zod';
 
 import {
@@ -10,7 +10,7 @@ import {
   type ValueStorage,
 } from '@/features/core/storedValue';
 
-import { type LocalAnalysis, localAnalysisSchema } from './localAnalysis';
+import { type LocalAnalysis, localAnalysisSchema, UNEDITED } from './localAnalysis';
 
 export const ROW_KEY_PREFIX = 'analysis:';
 
@@ -42,11 +42,9 @@ const ROW_UPGRADES: Upgrades = {
   // Format 1 had one time for all edits, and no capo. Only an unsent edit may beat the server's.
   1(value) {
     const row = value as Pick<LocalAnalysis, 'syncState' | 'createdAt' | 'updatedAt'>;
-    const times = EDIT_FIELDS.map((field) => [
-      field,
-      row.syncState === 'synced' || field === 'capoFret' ? row.createdAt : row.updatedAt,
-    ]);
-    return { ...row, editedAt: Object.fromEntries(times) };
+    const isEdited = row.syncState !== 'synced' && row.updatedAt !== row.createdAt;
+    const times = isEdited ? editTimes({ editedAt: {}, updatedAt: row.updatedAt }) : UNEDITED;
+    return { ...row, editedAt: { ...times, capoFret: UNEDITED.capoFret } };
   },
 };
 

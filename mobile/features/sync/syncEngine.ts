@@ -27,7 +27,3 @@ export function useSyncStanding(): SyncStanding {
     })),
   );
 }
-
-export function useHasSyncFailed(): boolean {
-  return useStore(syncEngine.status, ({ failures }) => failures > 0);
-}

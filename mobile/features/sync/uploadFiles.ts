@@ -14,9 +14,11 @@ import { afterAnswers, afterLoss, needsAudioUpload, needsTimelineUpload } from '
 /** Some minutes of back-off. After that a file waits for the next sync. */
 const TRIES = 8;
 /** Timelines are small and many, so their answers are stored together. */
-const TIMELINES_PER_WRITE = 100;
-
-type PathField = 'localAudioPath' | 'localTimelinePath';
+const KINDS = {
+  localTimelinePath: { isWaiting: needsTimelineUpload, perWrite: 100 },
+  localAudioPath: { isWaiting: needsAudioUpload, perWrite: 1 },
+};
+type PathField = keyof typeof KINDS;
 
 interface UploadListener {
   onRoomKnown: (isAccountFull: boolean) => void;
@@ -30,8 +32,6 @@ interface UploadListener {
  */
 export function createUploader(context: SyncContext, listener: UploadListener): () => void {
   const { store, server, uploads, ownerId, signal, hasAudio } = context;
-  /** By path, since uploads last started. */
-  const tries = new Map<string, number>();
   /** Paths that would be refused again. They wait for the next launch. */
   const refused = new Set<string>();
   /** Ids that the server did not know. Their records are sent again, but only once. */
@@ -41,8 +41,8 @@ export function createUploader(context: SyncContext, listener: UploadListener): 
 
   function waiting(field: PathField): LocalAnalysis[] {
     return rowsOf(store.rows.getState(), ownerId)
-      .filter(field === 'localAudioPath' ? needsAudioUpload : needsTimelineUpload)
-      .filter((row) => !refused.has(row[field]!) && (tries.get(row[field]!) ?? 0) < TRIES);
+      .filter(KINDS[field].isWaiting)
+      .filter((row) => !refused.has(row[field]!));
   }
 
   function inQueue<Result>(
@@ -60,45 +60,53 @@ export function createUploader(context: SyncContext, listener: UploadListener): 
     );
   }
 
-  /** Resolves to the server's answer, if there is one. A failure of one file stops no other. */
-  async function upload(row: LocalAnalysis, field: PathField): Promise<ServerRecord[]> {
+  /** Null when the file is not to be tried again for now. A failure of one file stops no other. */
+  async function upload(
+    row: LocalAnalysis,
+    field: PathField,
+  ): Promise<ServerRecord | 'dropped' | null> {
     const path = row[field]!;
-    const triesBefore = tries.get(path) ?? 0;
-    tries.set(path, TRIES);
-    if (store.find(row.id)?.[field] !== path) return [];
+    if (store.find(row.id)?.[field] !== path) return null;
     const timeline = field === 'localTimelinePath' && (await store.readTimeline(row));
-    if (!timeline && (field === 'localTimelinePath' || !(await hasAudio(path)))) {
+    const isThere = field === 'localTimelinePath' ? timeline : await hasAudio(path);
+    if (!isThere) {
       await changeRow(row.id, (now) => (now[field] === path ? { ...now, [field]: null } : now));
-      return [];
+      return null;
     }
     try {
-      return [
-        await inQueue((caller) =>
-          timeline ? server.putTimeline(row, timeline, caller) : server.putAudio(row, path, caller),
-        ),
-      ];
+      return await inQueue((caller) =>
+        timeline ? server.putTimeline(row, timeline, caller) : server.putAudio(row, path, caller),
+      );
     } catch (error) {
       if (!(error instanceof RequestFailure)) throw error;
       if (['offline', 'cancelled', 'unauthorized'].includes(error.code)) throw error;
+      if (mayPass(error)) return 'dropped';
       if (hasErrorCode(error, 'not_found') && !resent.has(row.id)) {
         resent.add(row.id);
         await changeRow(row.id, afterLoss);
         listener.onRecordLost();
       } else if (hasErrorCode(error, 'account_full')) listener.onRoomKnown(true);
-      else if (mayPass(error)) tries.set(path, triesBefore + 1);
       else if (!hasErrorCode(error, 'internal')) refused.add(path);
-      return [];
+      return null;
     }
   }
 
-  async function uploadAll(rows: LocalAnalysis[], field: PathField): Promise<void> {
-    const answers: { record: ServerRecord }[] = [];
-    try {
-      for (const row of rows)
-        for (const record of await upload(row, field)) answers.push({ record });
-    } finally {
-      await storeAnswers(context, (all) => afterAnswers(all, answers, ownerId));
+  /** Resolves to the rows whose upload was dropped. */
+  async function tryEach(rows: LocalAnalysis[], field: PathField): Promise<LocalAnalysis[]> {
+    const dropped: LocalAnalysis[] = [];
+    for (const batch of inBatches(rows, KINDS[field].perWrite)) {
+      const answers: { record: ServerRecord }[] = [];
+      try {
+        for (const row of batch) {
+          const record = await upload(row, field);
+          if (record === 'dropped') dropped.push(row);
+          else if (record) answers.push({ record });
+        }
+      } finally {
+        await storeAnswers(context, (all) => afterAnswers(all, answers, ownerId));
+      }
     }
+    return dropped;
   }
 
   /** The server is asked first, so that no file is sent only to be refused. */
@@ -112,28 +120,22 @@ export function createUploader(context: SyncContext, listener: UploadListener): 
     return fitting;
   }
 
-  /** False when there was nothing to try. */
-  async function tryEachOnce(): Promise<boolean> {
-    const timelines = waiting('localTimelinePath');
-    for (const rows of inBatches(timelines, TIMELINES_PER_WRITE)) {
-      await uploadAll(rows, 'localTimelinePath');
+  async function sendWaiting(): Promise<void> {
+    let timelines = await tryEach(waiting('localTimelinePath'), 'localTimelinePath');
+    let audio = await tryEach(await audioThatFits(), 'localAudioPath');
+    // New work does not wait for these, and the round that it starts includes them.
+    for (let tries = 1; tries < TRIES && !isWanted; tries++) {
+      timelines = await tryEach(timelines, 'localTimelinePath');
+      audio = await tryEach(audio, 'localAudioPath');
     }
-    const audio = await audioThatFits();
-    for (const row of audio) await uploadAll([row], 'localAudioPath');
-    return timelines.length + audio.length > 0;
   }
 
   async function run(): Promise<void> {
     isRunning = true;
     while (isWanted && !signal.aborted) {
       isWanted = false;
-      tries.clear();
-      try {
-        while (await tryEachOnce());
-      } catch (error) {
-        // After a lost connection, the next sync that succeeds starts it again.
-        reportUnexpected(error);
-      }
+      // After a lost connection, the next sync that succeeds starts it again.
+      await sendWaiting().catch(reportUnexpected);
     }
     isRunning = false;
   }

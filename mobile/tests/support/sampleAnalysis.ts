@@ -1,9 +1,8 @@
 import { ANALYZER_VERSION, editTimes, type Timeline } from '@key-and-tempo/contract';
 
 import type { LocalAnalysis } from '@/features/analyses/localAnalysis';
+import { writeTextFile } from '@/features/core/files/textFiles';
 import { encodeValue } from '@/features/core/storedValue';
-
-import { File, Paths } from './fakeFileSystem';
 
 let count = 0;
 
@@ -62,6 +61,6 @@ export const SAMPLE_TIMELINE: Timeline = {
 /** Puts the timeline on the fake disk, and gives the row that names it. */
 export function withTimeline(row: LocalAnalysis, timeline = SAMPLE_TIMELINE): LocalAnalysis {
   const localTimelinePath = `timelines/${row.id}.${row.analyzerVersion}.json`;
-  new File(Paths.document, localTimelinePath).write(encodeValue(timeline));
+  void writeTextFile(localTimelinePath, encodeValue(timeline));
   return { ...row, localTimelinePath };
 }

@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 
 import { createAnalysisStore } from '@/features/analyses/createAnalysisStore';
 import { createJobQueue } from '@/features/analyses/jobQueue';
+import { UNEDITED } from '@/features/analyses/localAnalysis';
 import { isAnalysis } from '@/features/analyses/storedRow';
 import { RequestFailure } from '@/features/core/api/RequestFailure';
 import { createClock } from '@/features/core/clock';
@@ -41,7 +42,12 @@ export async function testDevice(server, options = {}) {
     /** A guest's finished analysis with its audio, and with a timeline if asked. */
     async analyze({ withTimeline = false, ...changes } = {}) {
       const createdAt = new Date(device.clock.now()).toISOString();
-      const row = sampleAnalysis({ createdAt, updatedAt: createdAt, ...changes });
+      const row = sampleAnalysis({
+        createdAt,
+        updatedAt: createdAt,
+        editedAt: UNEDITED,
+        ...changes,
+      });
       device.files.set((row.localAudioPath = `audio/${row.id}.mp3`), '');
       if (withTimeline) {
         device.files.set((row.localTimelinePath = `${row.id}.json`), encodeValue(SAMPLE_TIMELINE));
