@@ -1,14 +1,9 @@
-import { createRequire } from 'node:module';
-
 import type { Key } from '@key-and-tempo/contract';
 import type { Page } from '@playwright/test';
 
 import { analyzeSong, button, expectAccessible, setTextScale, storeAnalyses } from './support/app';
 import { expect, test } from './support/fixtures';
-import { layoutFaults } from './support/layoutFaults';
-
-// The app's package is CommonJS, whose names an import statement cannot see.
-const { sampleAnalysis } = createRequire(import.meta.url)('../mobile/tests/support/sampleAnalysis');
+import { choose, expectSoundLayout, sampleAnalysis } from './support/result';
 
 const LONGEST_KEYS: Record<string, Key> = {
   'F♯ major': { tonic: 6, mode: 'major' },
@@ -24,11 +19,11 @@ const WINDOWS = [
   [390, 844, '4 3', '1 2 2 2'],
   [430, 932, '4 3', '1 2 2 2'],
   [768, 1024, '4 3', '4 3'],
-  [1024, 1366, '4 3', '2 3 2'],
-  [568, 320, '4 3', '2 3 2'],
-  [844, 390, '4 3', '4 3'],
+  [1024, 1366, '4 3', '4 3'],
+  [568, 320, '2 3 2', '1 1 1 1 1 1 1'],
+  [844, 390, '4 3', '2 3 2'],
   [1024, 768, '4 3', '2 3 2'],
-  [1366, 1024, '7', '4 3'],
+  [1366, 650, '7', '4 3'],
 ] as const;
 
 /** The status bar and home bar of a 390×844 phone, which a browser does not have. */
@@ -70,14 +65,6 @@ async function atEverySize(page: Page, check: (size: string, rows: string) => Pr
   }
 }
 
-async function expectSoundLayout(page: Page, size: string, root = page.locator('#root')) {
-  // A new size takes effect over a few frames: window, then columns, then the measured width.
-  await page.evaluate(async () => {
-    for (let frame = 0; frame < 4; frame++) await new Promise(requestAnimationFrame);
-  });
-  await expect.poll(() => layoutFaults(root), { message: size }).toEqual([]);
-}
-
 async function openStored(page: Page, { tonic, mode }: Key) {
   const analysis = sampleAnalysis({ keyTonic: tonic, keyMode: mode, tuningCents: -32 });
   await storeAnalyses(page, [analysis]);
@@ -108,6 +95,7 @@ test('chord grid shows whole above the player on a phone, and beside it on a tab
     bpm: 96,
   });
   await expect(page.getByText(/cents flat/)).toBeVisible();
+  await choose(page, 'Chords');
   await expect(cards(page).last()).toBeInViewport({ ratio: 1 });
   await expect(button(page, 'Play')).toBeInViewport({ ratio: 1 });
 
@@ -138,7 +126,7 @@ test('chord grid’s sheet and the key picker fit every size', async ({ page }) 
 test('chord grid’s neighbours, the circle and capo, fit every size', async ({ page }) => {
   await openStored(page, LONGEST_KEYS['F♯ major']);
   for (const name of ['Circle', 'Capo']) {
-    await page.getByRole('radio', { name }).click();
+    await choose(page, name);
     await atEverySize(page, (size) => expectSoundLayout(page, size));
   }
 });

@@ -1,52 +1,103 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
-import { HeaderButtons } from '@/components/layout/HeaderButtons';
+import { leavePage } from '@/components/layout/HeaderButtons';
 import { Page } from '@/components/layout/Page';
+import { deleteAnalysis } from '@/features/analyses/analysisActions';
+import { useAnalysis } from '@/features/analyses/analysisStore';
+import type { LocalAnalysis } from '@/features/analyses/localAnalysis';
 import { retryAnalysis } from '@/features/analyses/pipeline';
 import { AnalysisStatus } from '@/features/analyze/AnalysisStatus';
 import { AnalysisPlayback, AnalysisPlayer } from '@/features/player/AnalysisPlayer';
 
-import { ResultPanels } from './panels/ResultPanels';
-import { ResultLayout } from './ResultLayout';
+import { ResultHeader } from './layout/ResultHeader';
+import { ResultLayout } from './layout/ResultLayout';
+import { ResultPanels, ResultSelector } from './panels/ResultPanels';
 import { ResultOverlay } from './ResultOverlay';
 import { ResultHeading } from './summary/ResultHeading';
 import { Summary } from './summary/Summary';
-import { useResultScreen } from './useResultScreen';
+import { useResult } from './useResult';
+import type { Editor } from './viewStore';
 
 export function ResultScreen({ id }: { id: string }): ReactElement {
-  const { analysis, hasTwoColumns, view, edit, remove } = useResultScreen(id);
-  if (!analysis) return <MissingResult />;
-  const isDone = analysis.status === 'done';
+  const analysis = useAnalysis(id);
+  const [isLeaving, setIsLeaving] = useState(false);
+  // The page stays mounted while it slides away, and should not call its own removal a loss.
+  if (!analysis) return isLeaving ? <View className="flex-1 bg-page" /> : <MissingResult />;
+
+  function leave(): void {
+    setIsLeaving(true);
+    leavePage('/history');
+  }
 
   return (
     <AnalysisPlayback analysis={analysis}>
-      <HeaderButtons backFallback="/history">
-        <IconButton raised icon="edit" label="Rename" onPress={() => edit('title')} />
-        <IconButton raised icon="delete" color="danger" label="Delete" onPress={remove} />
-      </HeaderButtons>
+      <PresentResult analysis={analysis} onGone={leave} />
+    </AnalysisPlayback>
+  );
+}
+
+function PresentResult(props: { analysis: LocalAnalysis; onGone: () => void }): ReactElement {
+  const { analysis, onGone } = props;
+  const result = useResult(analysis);
+  const { heard, chart, columns, view, scroll } = result;
+  const isDone = analysis.status === 'done';
+  const edit = (overlay: Editor): void => view.setState({ overlay });
+
+  async function remove(): Promise<void> {
+    if (await deleteAnalysis(analysis)) onGone();
+  }
+
+  return (
+    <>
       <ResultLayout
-        hasTwoColumns={hasTwoColumns && isDone}
-        heading={<ResultHeading analysis={analysis} />}
+        columns={columns}
+        header={
+          <ResultHeader analysis={analysis} scroll={scroll}>
+            <IconButton raised icon="share" label="Share" onPress={() => edit('share')} />
+            <IconButton raised icon="edit" label="Rename" onPress={() => edit('title')} />
+            <IconButton raised icon="delete" color="danger" label="Delete" onPress={remove} />
+          </ResultHeader>
+        }
         summary={
+          <View className="gap-3 pb-1.5 pt-1.5">
+            <ResultHeading analysis={analysis} />
+            {isDone ? (
+              <Summary result={result} onEdit={edit} />
+            ) : (
+              <AnalysisStatus
+                id={analysis.id}
+                onRetry={() => retryAnalysis(analysis.id)}
+                onLeave={onGone}
+              />
+            )}
+          </View>
+        }
+        renderPanel={(summary) =>
           isDone ? (
-            <Summary
-              analysis={analysis}
-              onEditKey={() => edit('key')}
-              onEditTempo={() => edit('tempo')}
-            />
+            <ResultPanels result={result} summary={summary} />
           ) : (
-            <AnalysisStatus id={id} onRetry={() => retryAnalysis(id)} />
+            <ScrollView contentContainerStyle={columns.sideEdges}>{summary}</ScrollView>
           )
         }
-        panels={isDone && <ResultPanels analysis={analysis} view={view} />}
-        player={isDone && <AnalysisPlayer analysis={analysis} />}
+        selector={<ResultSelector result={result} />}
+        player={
+          isDone && (
+            <AnalysisPlayer
+              analysis={analysis}
+              waveform={heard?.waveform}
+              bars={chart?.hasBars ? chart.bars : undefined}
+              onChooseBars={() => result.showPanel('song')}
+            />
+          )
+        }
       />
       <ResultOverlay analysis={analysis} view={view} />
-    </AnalysisPlayback>
+    </>
   );
 }
 

@@ -2,7 +2,7 @@ export const TILE_GAP = 8;
 const TILE_PADDING = 8;
 
 // The widest line of text that each size of tile holds, at normal text size.
-const TEXT_WIDTH = { compact: 62, regular: 85.5, roomy: 104 };
+export const TEXT_WIDTH = { compact: 62, regular: 85.5, roomy: 104 };
 
 export type CardSize = keyof typeof TEXT_WIDTH;
 
@@ -26,11 +26,16 @@ function fits(size: CardSize, columns: number, width: number, textScale: number)
   return tileWidth >= TILE_PADDING + TEXT_WIDTH[size] * textScale;
 }
 
-export function chordGridLayout(width: number, textScale: number): GridLayout & { size: CardSize } {
-  // One row of seven is worth having only if it needs no abbreviations.
-  const columns = fits('regular', 7, width, textScale)
-    ? 7
-    : ([4, 3, 2].find((count) => fits('compact', count, width, textScale)) ?? 1);
+export function chordGridLayout(
+  width: number,
+  textScale: number,
+  hasHeight: boolean,
+): GridLayout & { size: CardSize } {
+  // One row of seven is worth having only if it needs no abbreviations and saves scarce height.
+  const columns =
+    !hasHeight && fits('regular', 7, width, textScale)
+      ? 7
+      : ([4, 3, 2].find((count) => fits('compact', count, width, textScale)) ?? 1);
   const sizes: CardSize[] = ['roomy', 'regular'];
   const size = sizes.find((wanted) => fits(wanted, columns, width, textScale)) ?? 'compact';
   return { columns, rows: CHORD_ROWS[columns], size };
@@ -39,5 +44,13 @@ export function chordGridLayout(width: number, textScale: number): GridLayout & 
 /** Twelve keys in full rows. */
 export function keyGridLayout(width: number, textScale: number): GridLayout {
   const columns = [6, 4, 3, 2].find((count) => fits('compact', count, width, textScale)) ?? 1;
-  return { columns, rows: Array<number>(12 / columns).fill(columns) };
+  return rowsOf(12, columns);
+}
+
+export function rowsOf(tiles: number, columns: number): GridLayout {
+  const length = Math.ceil(tiles / columns);
+  return {
+    columns,
+    rows: Array.from({ length }, (_, row) => Math.min(tiles - row * columns, columns)),
+  };
 }

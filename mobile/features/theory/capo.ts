@@ -1,9 +1,8 @@
-import { type Key, MAX_TRANSPOSE, type Mode } from '@key-and-tempo/contract';
+import { type Key, MAX_CAPO_FRET, MAX_TRANSPOSE, type Mode } from '@key-and-tempo/contract';
 
 import { type ChordInKey, chordInKey, diatonicChords, tonicChord } from './chords';
 import { pitchClass } from './keys';
 
-const HIGHEST_CAPO = 7;
 const PRIMARY_DEGREES = [1, 4, 5];
 
 // C, G, D, A and E major; A, E and D minor.
@@ -24,18 +23,23 @@ export function clampTranspose(semitones: number): number {
   return Math.min(Math.max(semitones, -MAX_TRANSPOSE), MAX_TRANSPOSE);
 }
 
+/** The shorter way to the same key: +11 is −1. */
+export function nearestShift(semitones: number): number {
+  return Math.abs(semitones) > 6 ? semitones - 12 * Math.sign(semitones) : semitones;
+}
+
 /**
  * The fret, if open chord shapes sound in this key there. A stored fret can stop fitting when the
  * key is corrected, or is transposed on another device.
  */
 export function fittingCapo(key: Key, fret: number | null): number | null {
-  if (fret === null || fret < 0 || fret > HIGHEST_CAPO) return null;
+  if (fret === null || fret < 0 || fret > MAX_CAPO_FRET) return null;
   return OPEN_TONICS[key.mode].includes(pitchClass(key.tonic - fret)) ? fret : null;
 }
 
 /** The frets at which open chord shapes sound in this key, lowest first. */
 export function capoPositions(key: Key): CapoPosition[] {
-  const frets = Array.from({ length: HIGHEST_CAPO + 1 }, (_, fret) => fret);
+  const frets = Array.from({ length: MAX_CAPO_FRET + 1 }, (_, fret) => fret);
   return frets.flatMap((fret) => {
     if (fittingCapo(key, fret) === null) return [];
     const shapeKey = transposeKey(key, -fret);

@@ -48,6 +48,8 @@ export interface Chart {
   key: Key | null;
   /** The key that its chords are written in, which a capo lowers. */
   shapeKey: Key | null;
+  /** 0 without one. */
+  capoFret: number;
   /** How the chart differs from the recording: "Capo 3 · D shapes". */
   setting: string | null;
 }
@@ -106,6 +108,7 @@ export function buildChart(timeline: Timeline, settings: ChartSettings): Chart {
     changes,
     key,
     shapeKey,
+    capoFret: capo ?? 0,
     setting: parts.filter(Boolean).join(' · ') || null,
   };
 }

@@ -1,6 +1,8 @@
-import type { ChordQuality, ChordSpan, Key } from '@key-and-tempo/contract';
+import type { ChordSpan, Key, KeySpan } from '@key-and-tempo/contract';
 
-import { type ChordInKey, chordInKey, diatonicChords, triadId } from './chords';
+import { lastAtOrBefore } from './bars';
+import { type ChordInKey, chordInKey, diatonicChords, type Harmony, triadId } from './chords';
+import { isSameKey, keyName } from './keys';
 
 export interface ChordShare {
   chord: ChordInKey;
@@ -11,39 +13,63 @@ export interface ChordShare {
 export interface ChordShares {
   /** The key's seven triads, each with its sevenths counted in. */
   diatonic: ChordShare[];
-  /** The song's chords from outside the key, most played first, each in its usual form. */
-  others: ChordShare[];
+  /** The song's other chords, most played first, each in its usual form and its usual key. */
+  others: { key: Key; shares: ChordShare[] }[];
 }
 
 /** A rarer chord is as likely a slip of the analyzer as part of the song. */
 const SMALLEST_SHARE = 0.02;
 const MOST_OTHERS = 8;
 
-export function chordShares(spans: ChordSpan[], key: Key): ChordShares {
-  const triads = new Map<string, { root: number; sec: number; forms: Map<ChordQuality, number> }>();
-  let totalSec = 0;
+export function chordShares(spans: ChordSpan[], mainKey: Key, keys: KeySpan[]): ChordShares {
+  const keyStarts = keys.map(({ startSec }) => startSec);
+  const triads = new Map<string, Hearing[]>();
   for (const { startSec, endSec, root, quality } of spans) {
     if (root === null || quality === null) continue;
+    const key = keys[lastAtOrBefore(keyStarts, (startSec + endSec) / 2)] ?? mainKey;
     const id = triadId({ root, quality });
-    const triad = triads.get(id) ?? { root, sec: 0, forms: new Map<ChordQuality, number>() };
-    const sec = endSec - startSec;
-    triad.forms.set(quality, (triad.forms.get(quality) ?? 0) + sec);
-    triads.set(id, { ...triad, sec: triad.sec + sec });
-    totalSec += sec;
+    if (!triads.has(id)) triads.set(id, []);
+    triads.get(id)?.push({ root, quality, key, sec: endSec - startSec });
   }
-
-  const played = [...triads.values()].map(({ root, sec, forms }) => {
-    const [[quality]] = [...forms].sort((one, other) => other[1] - one[1]);
-    return { chord: chordInKey({ root, quality }, key), share: sec / totalSec };
+  const totalSec = lengthOf([...triads.values()].flat()) || 1;
+  const diatonic = diatonicChords(mainKey).map((chord) => {
+    const share = lengthOf(triads.get(triadId(chord)) ?? []) / totalSec;
+    triads.delete(triadId(chord));
+    return { chord, share };
   });
-  return {
-    diatonic: diatonicChords(key).map((chord) => ({
-      chord,
-      share: played.find((found) => found.chord.place.degree === chord.place.degree)?.share ?? 0,
-    })),
-    others: played
-      .filter(({ chord, share }) => chord.place.degree === null && share >= SMALLEST_SHARE)
-      .sort((one, other) => other.share - one.share)
-      .slice(0, MOST_OTHERS),
-  };
+
+  const others: ChordShares['others'] = [{ key: mainKey, shares: [] }];
+  const played = [...triads.values()].sort((one, other) => lengthOf(other) - lengthOf(one));
+  for (const hearings of played.slice(0, MOST_OTHERS)) {
+    const share = lengthOf(hearings) / totalSec;
+    if (share < SMALLEST_SHARE) break;
+    const { key } = mostHeard(hearings, (hearing) => keyName(hearing.key));
+    const chord = chordInKey(
+      mostHeard(hearings, ({ quality }) => quality),
+      key,
+    );
+    const group = others.find((other) => isSameKey(other.key, key));
+    if (group) group.shares.push({ chord, share });
+    else others.push({ key, shares: [{ chord, share }] });
+  }
+  return { diatonic, others: others.filter(({ shares }) => shares.length > 0) };
+}
+
+interface Hearing extends Harmony {
+  key: Key;
+  sec: number;
+}
+
+function lengthOf(hearings: Hearing[]): number {
+  return hearings.reduce((total, { sec }) => total + sec, 0);
+}
+
+/** A hearing of the kind that lasts longest in all. */
+function mostHeard(hearings: Hearing[], kindOf: (hearing: Hearing) => string): Hearing {
+  const lengths: Record<string, number> = {};
+  for (const hearing of hearings)
+    lengths[kindOf(hearing)] = (lengths[kindOf(hearing)] ?? 0) + hearing.sec;
+  return hearings.reduce((best, next) =>
+    lengths[kindOf(next)] > lengths[kindOf(best)] ? next : best,
+  );
 }

@@ -14,7 +14,11 @@ test.each([
   [358, 2, [1, 2, 2, 2], 'compact'],
   [862, 2, [4, 3], 'regular'],
 ])('%i points at text size %d give rows of %j', (width, textScale, rows, size) => {
-  expect(chordGridLayout(width, textScale)).toMatchObject({ rows, size });
+  expect(chordGridLayout(width, textScale, false)).toMatchObject({ rows, size });
+});
+
+test('a tablet spends its height on two rows of cards that need no abbreviations', () => {
+  expect(chordGridLayout(736, 1, true)).toMatchObject({ rows: [4, 3], size: 'roomy' });
 });
 
 test('at any size, every tile has a place that a thumb can hit, and more width never costs a column', () => {
@@ -23,7 +27,7 @@ test('at any size, every tile has a place that a thumb can hit, and more width n
   fc.assert(
     fc.property(widths, textScales, (width, textScale) => {
       for (const [layOut, tiles] of [
-        [chordGridLayout, 7],
+        [(width, textScale) => chordGridLayout(width, textScale, false), 7],
         [keyGridLayout, 12],
       ] as const) {
         const { columns, rows } = layOut(width, textScale);

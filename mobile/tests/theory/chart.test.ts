@@ -86,6 +86,16 @@ describe('a change of key', () => {
     expect(read(timeline)).toEqual(['1/4 C@0', '2/4 A♭m@0', '3/4 [E major] E@0', '4/4 G♯m@0']);
   });
 
+  test('numbers the new key’s chords in that key', () => {
+    const { others } = chordShares(timeline.chords.slice(2), keys[0], keys);
+    expect(others).toMatchObject([
+      {
+        key: { tonic: 4 },
+        shares: ['I', 'iii'].map((numeral) => ({ chord: { place: { numeral } } })),
+      },
+    ]);
+  });
+
   test('outlasts a correction', () => {
     const named = (keyOverride) => songKeys(timeline, { ...IN_C, keyOverride }).map(keyName);
     expect(named({ tonic: 9, mode: 'minor' })).toEqual(['A minor', 'E major']);
@@ -111,9 +121,9 @@ test('shares count a seventh with its triad, and list the outside chords that ma
   const { chords } = writtenTimeline(
     `${'Am . . . | Am7 . Dm . | E7 . . E | N . . . |'.repeat(5)} Bb Am . .`,
   );
-  const { diatonic, others } = chordShares(chords, { tonic: 9, mode: 'minor' });
+  const { diatonic, others } = chordShares(chords, { tonic: 9, mode: 'minor' }, []);
   expect(diatonic.map(({ share }) => share * 64)).toEqual([33, 0, 0, 10, 0, 0, 0]);
-  expect(others).toMatchObject([{ chord: { symbol: 'E7' }, share: 20 / 64 }]);
+  expect(others).toMatchObject([{ shares: [{ chord: { symbol: 'E7' }, share: 20 / 64 }] }]);
 });
 
 test('any timeline gives bars without gaps, each with a chord, and loses none inside a bar', () => {

@@ -57,6 +57,7 @@ const KeyTile = memo(function KeyTile({ mark, isChosen, onChoose, ...key }: KeyT
   const look = isChosen ? 'border-accent-fill bg-accent-fill' : resting;
   return (
     <Touchable
+      repeats
       role="radio"
       aria-checked={isChosen}
       aria-label={[spoken(keyName(key)), mark].filter(Boolean).join(', ')}

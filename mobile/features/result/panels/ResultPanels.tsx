@@ -1,57 +1,91 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
-import { Selector } from '@/components/Selector';
 import { currentKey } from '@/features/analyses/describeAnalysis';
-import type { LocalAnalysis } from '@/features/analyses/localAnalysis';
+import { keyName } from '@/features/theory/keys';
 
-import { useMeasuredWidth } from '../useMeasuredWidth';
-import type { PanelName, ViewStore } from '../viewStore';
+import { PanelPage } from '../layout/PanelPage';
+import type { Result } from '../useResult';
+import type { ChordChoice, PanelName } from '../viewStore';
 import { CapoPanel } from './capo/CapoPanel';
-import { ChordGrid } from './chords/ChordGrid';
+import { ChordsPanel } from './chords/ChordsPanel';
 import { CirclePanel } from './circle/CirclePanel';
+import { PanelSelector } from './PanelSelector';
+import { FollowButton } from './song/following';
+import { NoChart } from './song/NoChart';
+import { NowAndNext } from './song/NowAndNext';
+import { SongChart } from './song/SongChart';
 
-interface ResultPanelsProps {
-  analysis: LocalAnalysis;
-  view: ViewStore;
+function usePanel({ view, firstPanel }: Result): PanelName {
+  return useStore(view, ({ panel }) => panel ?? firstPanel);
 }
 
-const PANELS: { value: PanelName; label: string }[] = [
-  { value: 'chords', label: 'Chords' },
-  { value: 'circle', label: 'Circle' },
-  { value: 'capo', label: 'Capo' },
-];
-
-export function ResultPanels({ analysis, view }: ResultPanelsProps): ReactElement {
-  const panel = useStore(view, (state) => state.panel);
-  const [width, onLayout] = useMeasuredWidth();
-  const key = currentKey(analysis);
+export function ResultSelector({ result }: { result: Result }): ReactElement {
+  const panel = usePanel(result);
   return (
-    <View testID="panels" className="gap-3" onLayout={onLayout}>
-      {!key && <NoKey onPickKey={() => view.setState({ overlay: 'key' })} />}
-      {key && (
-        <Selector
-          label="Panel"
-          options={PANELS}
-          value={panel}
-          onChange={(chosen) => view.setState({ panel: chosen })}
-        />
-      )}
-      {key && panel === 'chords' && (
-        <ChordGrid
+    <PanelSelector value={panel} width={result.columns.panelWidth} onChange={result.showPanel} />
+  );
+}
+
+export function ResultPanels(props: { result: Result; summary: ReactNode }): ReactElement {
+  const { result, summary } = props;
+  const { analysis, heard, chart, keys, view, scroll, columns } = result;
+  const panel = usePanel(result);
+  const shownChart = panel === 'song' ? chart : null;
+  const width = columns.panelWidth;
+  const openChord = (overlay: ChordChoice): void => view.setState({ overlay });
+
+  function renderPanel(): ReactElement {
+    if (shownChart) return <SongChart chart={shownChart} width={width} scroll={scroll} />;
+    if (panel === 'song') return <NoChart result={result} />;
+    const key = currentKey(analysis);
+    if (!key) return <NoKey onPickKey={() => view.setState({ overlay: 'key' })} />;
+    if (panel === 'capo') {
+      return (
+        <CapoPanel
+          analysis={analysis}
           musicKey={key}
+          hasChart={!!chart}
           width={width}
-          onOpen={(degree) => view.setState({ overlay: degree })}
+          onOpen={openChord}
         />
-      )}
-      {key && panel === 'circle' && (
-        <CirclePanel musicKey={key} isCorrected={analysis.keyOverride !== null} width={width} />
-      )}
-      {key && panel === 'capo' && <CapoPanel analysis={analysis} musicKey={key} />}
+      );
+    }
+    if (panel === 'circle') {
+      const isCorrected = analysis.keyOverride !== null;
+      // A new key forgets the one that was tapped.
+      return (
+        <CirclePanel key={keyName(key)} musicKey={key} isCorrected={isCorrected} width={width} />
+      );
+    }
+    const spans = chart && heard ? heard.chords : null;
+    return (
+      <ChordsPanel musicKey={key} spans={spans} keys={keys} width={width} onOpen={openChord} />
+    );
+  }
+
+  return (
+    <View className="flex-1">
+      <PanelPage
+        scroll={scroll}
+        edges={columns.panelEdges}
+        summary={summary}
+        pinned={
+          shownChart && (
+            <NowAndNext chart={shownChart} width={width} scroll={scroll} onOpen={openChord} />
+          )
+        }
+        contentKey={`${panel} ${width} ${shownChart?.bars.length}`}
+      >
+        <View testID="panels" className="gap-3">
+          {renderPanel()}
+        </View>
+      </PanelPage>
+      {shownChart && <FollowButton scroll={scroll} />}
     </View>
   );
 }

@@ -5,33 +5,50 @@ import { Text } from '@/components/Text';
 import { currentKey } from '@/features/analyses/describeAnalysis';
 import type { LocalAnalysis } from '@/features/analyses/localAnalysis';
 import { noteName, spoken } from '@/features/theory/keys';
+import { useTextScale } from '@/theme/useTextScale';
 
+import { useMeasuredWidth } from '../useMeasuredWidth';
+
+/** In a narrower row, the bars alone give the strengths. */
+const FIGURES_FROM = 320;
+
+/** Each chip has a bar as long as its note is strong, beside the strongest. */
 export function DominantNotes({ analysis }: { analysis: LocalAnalysis }): ReactElement {
+  const [width, onLayout] = useMeasuredWidth();
+  const hasFigures = width >= FIGURES_FROM * useTextScale();
   const key = currentKey(analysis);
-  const names = analysis.dominantNotes.map(({ pitchClass }) => noteName(pitchClass, key));
+  const notes = analysis.dominantNotes.map(({ pitchClass, weight }) => ({
+    name: noteName(pitchClass, key),
+    strength: `${Math.round(100 * weight)}%` as const,
+  }));
+  const reading = notes.map(({ name, strength }) => `${spoken(name)} ${strength}`).join(', ');
   return (
     <View
       accessible
       role="group"
-      aria-label={`Dominant notes, strongest first: ${spoken(names.join(', '))}`}
-      className="flex-row flex-wrap items-center justify-between gap-2"
+      aria-label={`Dominant notes, by strength: ${reading}`}
+      className="gap-1"
+      onLayout={onLayout}
     >
       <Text variant="section" tone="faint">
-        Dominant notes
+        Dominant notes, by strength
       </Text>
-      <View className="shrink flex-row flex-wrap gap-1">
-        {names.map((name, rank) => (
+      <View className="flex-row gap-1">
+        {notes.map(({ name, strength }) => (
           <View
             key={name}
             testID="dominant-note"
-            className={`flex-row items-baseline gap-1 rounded-full px-2 py-1 ${rank === 0 ? 'bg-accent-fill' : 'bg-accent-tint'}`}
+            className="flex-1 overflow-hidden rounded-sm bg-inset"
           >
-            <Text variant="caption" tone={rank === 0 ? 'on-fill' : 'faint'}>
-              {rank + 1}
-            </Text>
-            <Text variant="section" tone={rank === 0 ? 'on-fill' : 'accent'}>
-              {name}
-            </Text>
+            <View className="flex-row items-baseline justify-center gap-1 pt-0.5">
+              <Text variant="label">{name}</Text>
+              {hasFigures && (
+                <Text variant="caption" tone="faint">
+                  {strength}
+                </Text>
+              )}
+            </View>
+            <View className="mt-0.5 h-1 bg-accent" style={{ width: strength }} />
           </View>
         ))}
       </View>

@@ -7,13 +7,18 @@ import { Touchable } from '@/components/Touchable';
 import { spoken } from '@/features/theory/keys';
 import type { Tone } from '@/theme/tones';
 
+export interface FindingNote {
+  text: string;
+  tone: Tone;
+}
+
 interface FindingProps {
   label: string;
   value: string;
   unit?: string;
   /** "No clear key" and "No steady beat" are set smaller than an answer. */
   isAbsent: boolean;
-  note: { text: string; tone: Tone } | null;
+  note: FindingNote | null;
   onPress: () => void;
 }
 

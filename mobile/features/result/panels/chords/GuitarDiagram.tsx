@@ -31,8 +31,17 @@ function stringMark(fret: number | null, string: number): string {
   return fret === 0 ? `M${left} ${MARK_Y}a4 4 0 0 0 8 0a4 4 0 0 0 -8 0` : '';
 }
 
-export function GuitarDiagram({ chord }: { chord: Chord }): ReactElement {
+interface GuitarDiagramProps {
+  chord: Chord;
+  /** The fingers' colour, where it is not that of the chord's function. */
+  color?: string;
+  /** The strong colour under the diagram, which is then drawn in the card's. */
+  litBy?: string;
+}
+
+export function GuitarDiagram({ chord, color, litBy }: GuitarDiagramProps): ReactElement {
   const { colors } = useTheme();
+  const pen = (usual: string): string => (litBy ? colors.card : usual);
   const shape = guitarShape(chord);
   const { frets, presses, firstFret } = shape;
   const fretY = (fret: number): number => wireY(fret - firstFret + 0.5);
@@ -50,22 +59,26 @@ export function GuitarDiagram({ chord }: { chord: Chord }): ReactElement {
     >
       <Deferred>
         <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`} fill="none">
-          <Path d={NECK} stroke={colors.faint} />
-          <Path d={frets.map(stringMark).join('')} stroke={colors.secondary} strokeWidth={1.5} />
+          <Path d={NECK} stroke={pen(colors.faint)} />
+          <Path
+            d={frets.map(stringMark).join('')}
+            stroke={pen(colors.secondary)}
+            strokeWidth={1.5}
+          />
           {firstFret === 1 ? (
-            <Path d={across(0)} stroke={colors.ink} strokeWidth={4} strokeLinecap="round" />
+            <Path d={across(0)} stroke={pen(colors.ink)} strokeWidth={4} strokeLinecap="round" />
           ) : (
             <DiagramLabel
               x={5}
               y={fretY(firstFret)}
               size={13}
-              color={colors.ink}
+              color={pen(colors.ink)}
               text={firstFret}
             />
           )}
           <Path
             d={fingers.join('')}
-            stroke={colors[hueOf(chord)]}
+            stroke={pen(color ?? colors[hueOf(chord)])}
             strokeWidth={FINGER_WIDTH}
             strokeLinecap="round"
           />
@@ -75,7 +88,7 @@ export function GuitarDiagram({ chord }: { chord: Chord }): ReactElement {
               x={stringX(firstString)}
               y={fretY(fret)}
               size={11}
-              color={colors.card}
+              color={litBy ?? colors.card}
               text={finger}
             />
           ))}

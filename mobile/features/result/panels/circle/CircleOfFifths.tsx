@@ -124,7 +124,7 @@ function Hub({ tonic, mode, size }: { tonic: string; mode: Mode; size: number })
     lineHeight: 1.2 * share * size,
   });
   return (
-    <View aria-hidden className="absolute inset-0 items-center justify-center">
+    <View aria-hidden testID="circle-hub" className="absolute inset-0 items-center justify-center">
       <Text variant="title" allowFontScaling={false} style={type(0.1)}>
         {tonic}
       </Text>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
+import { guardPress } from '@/components/tapGuard';
 import { Text } from '@/components/Text';
 import { type CircleKey, circleLabel } from '@/features/theory/circle';
 import type { Tone } from '@/theme/tones';
@@ -55,7 +56,7 @@ export function SegmentButton(
         height,
         transform: [{ rotate: `${position * SEGMENT_DEGREES}deg` }],
       }}
-      onPress={props.onPress}
+      onPress={guardPress(props.onPress, true)}
     />
   );
 }
