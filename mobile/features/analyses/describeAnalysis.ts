@@ -6,8 +6,6 @@ import { keyName } from '@/features/theory/keys';
 
 import { hasOnlyCopyOfAudio, type LocalAnalysis } from './localAnalysis';
 
-export { detectedKey };
-
 /** The user's correction, or else what was detected. */
 export function currentKey(analysis: LocalAnalysis): Key | null {
   return analysis.keyOverride ?? detectedKey(analysis);

@@ -100,10 +100,9 @@ export async function deleteAccount(): Promise<void> {
   const message = `${account.email}, with all its analyses, audio and recordings, will be erased from the server and from this device. This cannot be undone. Your other devices keep their copies until you sign out there.`;
   if (!(await confirmRemoval('Delete your account?', message, 'Delete account'))) return;
   if (!(await isConfirmed(eraseAccount(session.idToken)))) return;
+  await endSessionOrTell(false);
   await removeHistory(account.userId, () => false);
-  if (await endSessionOrTell(false)) {
-    void tellUser('Account deleted', 'You can go on using the app without one.');
-  }
+  void tellUser('Account deleted', 'You can go on using the app without one.');
 }
 
 function isConfirmed(deletion: Promise<void>): Promise<boolean> {

@@ -63,9 +63,25 @@ test('a wrong code is not accepted, and Resend sends another', async () => {
 });
 
 test.each([
+  ['five wrong tries', 4, 0],
+  ['ten minutes', 0, 600_000],
+])('after %s it says that a new code is needed', async (_name, triesBefore, waitMs) => {
+  await renderApp('/sign-in');
+  await sendCode();
+  for (let count = 0; count < triesBefore; count++) await enterCode('000000');
+  expect(screen.queryByText('You need a new code')).toBeNull();
+  await passTime(waitMs);
+  await enterCode('000000');
+  expect(screen.getByText('You need a new code')).toBeOnTheScreen();
+  await press('Resend code');
+  expect(screen.queryByText('You need a new code')).toBeNull();
+});
+
+test.each([
   ['down', 'Sign-in needs a connection'],
   ['rate_limited', 'Try again in 25 minutes.'],
-  ['busy', 'The code could not be sent'],
+  ['busy', /The fault is on our side/],
+  ['bad_request', 'Check the address and try again.'],
 ])('%s says "%s" and keeps the address', async (failure, message) => {
   server.failure = failure;
   await renderApp('/sign-in');

@@ -55,7 +55,7 @@ export function accountServer(options = {}) {
     server.requests.push(request);
     if (server.failure === 'down') throw new Error('Could not connect to the server');
     const token = headers.Authorization?.replace('Bearer ', '');
-    // A guest's upload has no token to refuse.
+    // A call without a token has none to refuse.
     const failure = server.failure === 'unauthorized' && !token ? null : server.failure;
     const value =
       failure ?? (await route(request, token, body, searchParams).catch(({ code }) => code));
