@@ -49,18 +49,29 @@ async function postgresDialect(connectionString: string): Promise<Dialect> {
   return new PostgresDialect({ pool });
 }
 
-/** Connects to PostgreSQL if it is set, else to SQLite, and brings the tables up to date. */
-export async function openDatabase({ databaseUrl, dataDir }: DatabasePlace): Promise<Database> {
+/** Connects to PostgreSQL if it is set, else to SQLite, and leaves the tables as they are. */
+export async function connect({ databaseUrl, dataDir }: DatabasePlace): Promise<Database> {
   const dialect = await (databaseUrl ? postgresDialect(databaseUrl) : sqliteDialect(dataDir));
-  const db = new Kysely<Tables>({ dialect });
-  const provider = { getMigrations: async () => MIGRATIONS };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  return new Kysely<Tables>({ dialect, plugins: [new CamelCasePlugin()] });
+}
+
+const migratorFor = (db: Database): Migrator =>
+  new Migrator({ db: db.withoutPlugins(), provider: { getMigrations: async () => MIGRATIONS } });
+
+export async function isUpToDate(db: Database): Promise<boolean> {
+  return (await migratorFor(db).getMigrations()).every(({ executedAt }) => executedAt);
+}
+
+/** Connects, and brings the tables up to date. */
+export async function openDatabase(place: DatabasePlace): Promise<Database> {
+  const db = await connect(place);
+  const { error } = await migratorFor(db).migrateToLatest();
   if (error) {
     await db.destroy();
     const { message, code } = error as NodeJS.ErrnoException;
     throw new Error(`the database cannot be opened (${message || code}).`, { cause: error });
   }
-  return db.withPlugin(new CamelCasePlugin());
+  return db;
 }
 
 /** SQLite's log holds earlier copies of erased rows. This empties it, unless a backup is reading. */

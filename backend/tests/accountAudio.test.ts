@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { PassThrough, Readable } from 'node:stream';
 import { test } from 'node:test';
 
+import { createLooseAudio } from '../modules/analyses/looseAudio';
+import { newAudioKey } from '../services/audio/audioStore';
 import { assertRefused, deviceRecord, recordIn } from './support/api';
 import { eventually, pausedContent, toneWav } from './support/files';
 import { startTestServer } from './support/testServer';
@@ -102,4 +105,86 @@ test('past the account’s quota results still sync, and deleting makes room', a
 
   await user.call('DELETE', '/analyses');
   assert.deepEqual([await server.audioKeys(user.userId), server.tempFiles()], [[], []]);
+});
+
+test('audio is stored by PUT as bytes or as a form, with no analysis', async () => {
+  const user = await server.signIn();
+  const form = new FormData();
+  form.set('file', new Blob(['Not audio']), 'song.mp3');
+  for (const content of [form, Buffer.from('Not audio'), 'Not audio']) {
+    const { body: row } = await user.put(deviceRecord());
+    const { body } = await user.putAudio(row.id, content);
+    const added = { remoteAudioPath: `/analyses/${row.id}/audio`, sizeBytes: 9 };
+    assert.deepEqual(await user.list(row.changedAt), [
+      { ...row, ...added, changedAt: body.changedAt },
+    ]);
+    assert.deepEqual((await user.putAudio(row.id, WAV)).body, body);
+    assert.equal(String(await user.audio(row.id)), 'Not audio');
+    const head = await user.send(added.remoteAudioPath, { method: 'HEAD' });
+    assert.equal(head.headers.get('content-length'), '9');
+  }
+});
+
+test('a PUT of audio that cannot be kept says why, and leaves nothing', async () => {
+  const user = await server.signIn();
+  const { id } = (await user.put(deviceRecord())).body;
+  assertRefused(await user.putAudio(randomUUID(), WAV), 'not_found');
+  assertRefused(await user.putAudio(id, Buffer.alloc(0)), 'bad_request');
+  assertRefused(await user.putAudio(id, Buffer.alloc(3 * WAV.length)), 'account_full');
+  const megabytes = Readable.from(Array(201).fill(Buffer.alloc(1024 ** 2)));
+  assertRefused(await user.putAudio(id, megabytes), 'too_large');
+
+  const cut = new PassThrough();
+  const dropped = assert.rejects(user.putAudio(id, cut));
+  cut.write(WAV);
+  await eventually('the upload has begun', () => server.tempFiles().length);
+  cut.destroy(new Error('No signal'));
+  await dropped;
+  await eventually('its file is gone', () => server.tempFiles().length === 0);
+
+  const { body: tombstone } = await user.remove(id);
+  assert.deepEqual((await user.putAudio(id, WAV)).body, tombstone);
+  assert.deepEqual(await server.audioKeys(user.userId), []);
+});
+
+test('a record stops claiming audio that is gone, and any upload stores it again', async () => {
+  const user = await server.signIn();
+  const { id } = (await user.upload(WAV)).body;
+  const lose = async () => server.audioStore.delete(await server.audioKeys(user.userId));
+  const play = () => user.send(`/analyses/${id}/audio`);
+  for (const notice of [() => user.check(id), play]) {
+    const [before] = await user.list();
+    await lose();
+    await notice();
+    assert.equal((await user.list(before.changedAt))[0].remoteAudioPath, null);
+    assert.equal((await user.call('GET', '/account')).body.audioBytes, 0);
+    await user.putAudio(id, WAV);
+  }
+  for (const upload of [() => user.putAudio(id, WAV), () => user.upload(WAV, { fields: { id } })]) {
+    await lose();
+    await upload();
+    assert.deepEqual(await user.audio(id), WAV);
+  }
+  assert.deepEqual(await user.check(id, randomUUID()), await user.list());
+});
+
+test('a sweep erases what a crash left on its way in or out, and nothing else', async () => {
+  const user = await server.signIn();
+  const { id } = (await user.upload(WAV)).body;
+  const [kept] = await server.audioKeys(user.userId);
+  const [leaving, abandoned, arriving] = [1, 2, 3].map(() => newAudioKey(user.userId, id));
+  for (const key of [leaving, abandoned, arriving])
+    await server.audioStore.put(key, Readable.from([WAV]), WAV.length);
+
+  await server.withDatabase(async (db) => {
+    const notes = [
+      { key: leaving, writer: null, createdAt: Date.now() },
+      { key: abandoned, writer: 'elsewhere_1', createdAt: 0 },
+      { key: arriving, writer: 'elsewhere_1', createdAt: Date.now() },
+    ];
+    await db.insertInto('looseAudio').values(notes).execute();
+    await createLooseAudio(db, server.audioStore, assert.fail).sweep();
+    assert.deepEqual(await db.selectFrom('looseAudio').selectAll().execute(), [notes[2]]);
+  });
+  assert.deepEqual((await server.audioKeys(user.userId)).sort(), [kept, arriving].sort());
 });

@@ -7,7 +7,7 @@ import { runSql } from './support/database';
 import { filesIn } from './support/files';
 import { startTestServer } from './support/testServer';
 
-const server = await startTestServer();
+const server = await startTestServer({ TRUST_PROXY: '127.0.0.1' });
 const { guest, mailbox, clock } = server;
 
 const askForCode = (email: string) => guest.call('POST', '/auth/code', { email });
@@ -132,4 +132,60 @@ test('neither codes nor tokens are stored as they are', async () => {
   assert.ok(!stored.includes(token));
   // Six digits can turn up by chance inside a hash.
   assert.ok(!stored.replace(/[0-9a-f]{8,}/g, '').includes(code));
+});
+
+const from = (network: string) => {
+  const client = apiClient(server.address, undefined, network);
+  return {
+    ask: (email: string) => client.call('POST', '/auth/code', { email }),
+    verify: (email: string, code: string) => client.call('POST', '/auth/verify', { email, code }),
+  };
+};
+
+/** Uses all that a client may, and resolves to the number of guesses that were looked at. */
+async function guessAway(network: string, email: string) {
+  const stranger = from(network);
+  for (let round = 0; round < 6; round++) {
+    await stranger.ask(email);
+    await Promise.all([1, 2, 3, 4, 5, 6].map(() => stranger.verify(email, 'wrong')));
+  }
+  const tries = await server.withDatabase((db) =>
+    db.selectFrom('signInTries').selectAll().where('email', '=', email).execute(),
+  );
+  return tries.length;
+}
+
+test('a stranger can neither end an owner’s code nor keep the owner from a new one', async () => {
+  const { email, code } = await newCode();
+  for (let count = 0; count < 6; count++) await from('192.0.2.1').verify(email, 'wrong');
+  assert.equal(await guessAway('192.0.2.1', email), 25);
+  assert.equal((await verify(email, code)).status, 200);
+  assert.equal((await verify(email, (await newCode(email)).code)).status, 200);
+});
+
+test('a code works after the phone has changed networks', async () => {
+  const { email, code } = await newCode();
+  assert.equal((await from('192.0.2.2').verify(email, code)).status, 200);
+});
+
+test('all clients together get 90 guesses an hour, and one IPv6 network is one client', async () => {
+  const email = newEmail();
+  await guessAway('2001:db8::1', email);
+  assert.equal(await guessAway('2001:db8::2', email), 25);
+  const counts = await Promise.all([1, 2, 3, 4].map((host) => guessAway(`192.0.2.${host}`, email)));
+  assert.equal(Math.max(...counts), 90);
+
+  const refused = await verify(email, (await newCode(email)).code);
+  assertRefused(refused, 'rate_limited');
+  clock.aheadMs += Number(refused.headers.get('retry-after')) * 1000;
+  assert.equal((await verify(email, (await newCode(email)).code)).status, 200);
+});
+
+test('a token ends after a year without use, and lasts while it is used', async () => {
+  const [used, unused] = [await server.signIn(), await server.signIn()];
+  for (let half = 0; half < 2; half++) {
+    clock.aheadMs += 183 * 86_400_000;
+    assert.deepEqual(await used.list(), []);
+  }
+  assertRefused(await unused.call('GET', '/analyses'), 'unauthorized');
 });

@@ -3,8 +3,9 @@ import { execFileSync } from 'node:child_process';
 import fs, { existsSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { afterEach, test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 
-import { assertRefused } from './support/api';
+import { apiClient, assertRefused } from './support/api';
 import { eventually, pausedContent, tempFolder, toneWav } from './support/files';
 import { startTestServer } from './support/testServer';
 
@@ -110,4 +111,37 @@ test('a stalled upload is cut off', async () => {
   const impatient = await startTestServer({}, { stallMs: 300 });
   await assert.rejects(impatient.guest.upload(pausedContent(WAV).chunks));
   await eventually('its file is gone', () => impatient.tempFiles().length === 0);
+});
+
+test('an upload that only trickles is cut off, and a slow but steady one is not', async () => {
+  const impatient = await startTestServer({}, { stallMs: 1500, progressBytes: 4000 });
+  async function* inPieces(bytes: number) {
+    for (let start = 0; start < WAV.length; start += bytes) {
+      yield WAV.subarray(start, start + bytes);
+      await sleep(100);
+    }
+  }
+  const trickling = assert.rejects(impatient.guest.upload(inPieces(1)));
+  assert.equal((await impatient.guest.upload(inPieces(4000))).status, 200);
+  await trickling;
+  await eventually('its file is gone', () => impatient.tempFiles().length === 0);
+});
+
+test('a client that fills its share of the queue keeps no other waiting', async () => {
+  const shared = await startTestServer(
+    { TRUST_PROXY: '127.0.0.1' },
+    { workers: 2, analysesInFlight: 4 },
+  );
+  const greedy = apiClient(shared.address, undefined, '192.0.2.1');
+  const controller = new AbortController();
+  useFfmpeg(HUNG_FFMPEG);
+  const answers = [1, 2, 3].map(() => greedy.upload(WAV, { signal: controller.signal }));
+  assertRefused(await Promise.race(answers), 'busy');
+  await eventually('ffmpeg runs', hungPid);
+
+  useFfmpeg(REAL_FFMPEG);
+  assert.equal((await shared.guest.upload(WAV)).status, 200);
+  controller.abort();
+  const ends = await Promise.allSettled(answers);
+  assert.equal(ends.filter(({ status }) => status === 'rejected').length, 2, 'they never ran');
 });

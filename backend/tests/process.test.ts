@@ -8,7 +8,7 @@ import { openUploadFolder } from '../services/uploadFolder';
 import { apiClient, deviceRecord, newEmail, recordIn, signIn } from './support/api';
 import { eventually, pausedContent, tempFolder, toneWav } from './support/files';
 import { startServerProcess } from './support/serverProcess';
-import { freshStorage } from './support/testServer';
+import { freshStorage, startTestServer } from './support/testServer';
 
 const WAV = toneWav(5);
 const { limits } = readConfig({});
@@ -81,3 +81,31 @@ test('without ffmpeg the server says so and exits', () =>
     startServerProcess({ PATH: tempFolder() }),
     /exit code 1\):\nThe server cannot start: ffmpeg does not run\..*\n$/,
   ));
+
+test('kill -9 while audio comes and goes leaves no orphan and no false claim', async (context) => {
+  const settings = await freshStorage();
+  const first = await startServerProcess(settings);
+  context.after(() => first.stop('SIGKILL'));
+  const user = await signIn(first.address, newEmail(), first.signInCode);
+  let stored = 0;
+  const writers = [0, 1, 2, 3, 4, 5].map(async (lane) => {
+    for (;;) {
+      const { id } = (await user.put(deviceRecord())).body;
+      await user.putAudio(id, WAV);
+      if (++stored === 30) first.stop('SIGKILL');
+      if (lane % 2) await user.remove(id);
+    }
+  });
+  await Promise.allSettled(writers);
+  await first.stop('SIGKILL');
+
+  const second = await startTestServer(settings);
+  const again = apiClient(second.address, user.token);
+  const claimed = (await again.list()).filter((record) => record.remoteAudioPath);
+  assert.ok(stored >= 30 && claimed.length > 0);
+  for (const { id } of claimed) assert.deepEqual(await again.audio(id), WAV);
+  await eventually(
+    'the orphans are gone',
+    async () => (await second.audioKeys()).length === claimed.length,
+  );
+});

@@ -2,15 +2,21 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { apiClient, assertRefused, deviceRecord, newEmail } from './support/api';
-import { freshDatabaseUrl, POSTGRES_URL, runSql } from './support/database';
+import { POSTGRES_URL, runSql } from './support/database';
 import { eventually, tempFolder, toneWav } from './support/files';
-import { startTestServer } from './support/testServer';
+import { freshStorage, startTestServer } from './support/testServer';
 
 const onPostgres = { skip: !POSTGRES_URL && 'needs TEST_DATABASE_URL; see .ci/postgres' };
 
-test('two nodes on one database and one folder act as one server', onPostgres, async () => {
-  const settings = { DATA_DIR: tempFolder(), DATABASE_URL: await freshDatabaseUrl() };
-  const [east, west] = await Promise.all([startTestServer(settings), startTestServer(settings)]);
+/** With a bucket they share no disk. Without one they share the folder. */
+async function startTwoNodes(changes = {}) {
+  const settings = { ...(await freshStorage()), ...changes };
+  const ownFolder = settings.S3_BUCKET ? { DATA_DIR: tempFolder() } : {};
+  return Promise.all([startTestServer(settings), startTestServer({ ...settings, ...ownFolder })]);
+}
+
+test('two nodes on one database and one audio store act as one server', onPostgres, async () => {
+  const [east, west] = await startTwoNodes();
   west.clock.aheadMs = -5000;
 
   const email = newEmail();
@@ -42,6 +48,21 @@ test('two nodes on one database and one folder act as one server', onPostgres, a
 
   await clients[1].call('POST', '/auth/sign-out');
   assertRefused(await clients[0].call('GET', '/analyses'), 'unauthorized');
+});
+
+test('rate limits hold across nodes', onPostgres, async () => {
+  const nodes = await startTwoNodes({ RATE_LIMIT_PER_MINUTE: '5' });
+  const upload = (turn: number) => nodes[turn % 2].guest.upload(Buffer.alloc(1), { name: 'a.txt' });
+  const answers = await Promise.all([0, 1, 2, 3, 4, 5, 6, 7].map(upload));
+  assert.deepEqual(
+    answers.map(({ status }) => status).sort(),
+    [415, 415, 415, 415, 415, 429, 429, 429],
+  );
+
+  const waitSec = Number((await upload(0)).headers['retry-after']);
+  for (const { clock } of nodes) clock.aheadMs = waitSec * 1000;
+  assert.equal((await upload(0)).headers['x-ratelimit-remaining'], '4');
+  assert.equal((await upload(1)).headers['x-ratelimit-remaining'], '3');
 });
 
 test('a node outlives the loss of its database connections', onPostgres, async () => {

@@ -1,10 +1,9 @@
-import { randomBytes } from 'node:crypto';
 import type { Readable } from 'node:stream';
 
 import type { ReportFault } from '../../core/errors';
 import { isAbandoned, THIS_PROCESS } from '../../core/processMark';
 import type { Database, LooseAudioRow } from '../../models/tables';
-import type { AudioStore } from '../../services/audio/audioStore';
+import { type AudioStore, newAudioKey } from '../../services/audio/audioStore';
 
 export interface NewAudio {
   ownerId: string;
@@ -52,8 +51,7 @@ export function createLooseAudio(db: Database, store: AudioStore, report: Report
   return {
     erase,
     async withStored({ ownerId, id, sizeBytes, read }, use) {
-      // Each upload has a key of its own, so that two of one id cannot overwrite or erase each other.
-      const key = `${ownerId}/${id}.${randomBytes(6).toString('hex')}`;
+      const key = newAudioKey(ownerId, id);
       await db
         .insertInto('looseAudio')
         .values({ key, writer: THIS_PROCESS, createdAt: Date.now() })

@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import type { Readable } from 'node:stream';
 
 /** Both ends are included. */
@@ -6,7 +7,7 @@ export interface ByteRange {
   end: number;
 }
 
-/** Where accounts' audio is kept. A key is `OWNER/NAME`, and what it holds never changes. */
+/** Where accounts' audio is kept. What a key holds never changes. */
 export interface AudioStore {
   /** Resolves once the content would survive a power cut. A failure may leave a part of it. */
   put(key: string, content: Readable, sizeBytes: number): Promise<void>;
@@ -21,8 +22,20 @@ export interface AudioStore {
   check(): Promise<void>;
 }
 
-/** Whatever else lies in a folder or bucket is not ours to list, and so never to delete. */
+/** Each upload has a key of its own, so that two of one id cannot overwrite or erase each other. */
+export const newAudioKey = (ownerId: string, id: string): string =>
+  `${ownerId}/${id}.${randomBytes(6).toString('hex')}`;
+
+/**
+ * Keys of the first format end with the id. Whatever else lies in a folder or bucket is not ours
+ * to list, and so never to delete.
+ */
 export const AUDIO_KEY = /^[\da-f-]{36}\/[\da-f-]{36}(\.[\da-f]+)?$/;
+
+export function partsOfKey(key: string): { ownerId: string; id: string } {
+  const [ownerId, id] = key.split(/[/.]/);
+  return { ownerId, id };
+}
 
 /** Copies a key unless the target has it whole. Resolves to false if neither has it. */
 export async function copyAudio(key: string, from: AudioStore, to: AudioStore): Promise<boolean> {

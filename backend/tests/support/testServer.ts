@@ -44,6 +44,7 @@ export async function inspectStorage(settings: Record<string, string>) {
 export async function startTestServer(
   changes: Record<string, string> = {},
   limits: Partial<Limits> = {},
+  aheadMs = 0,
 ) {
   const mailbox = await startMailbox();
   const settings = {
@@ -54,7 +55,7 @@ export async function startTestServer(
     ...changes,
   };
   const config = readConfig(settings);
-  const clock = { aheadMs: 0, now: () => Date.now() + clock.aheadMs };
+  const clock = { aheadMs, now: () => Date.now() + clock.aheadMs };
   const { address, close } = await startServer(
     { ...config, logLevel: 'silent', limits: { ...config.limits, workers: 1, ...limits } },
     clock.now,
