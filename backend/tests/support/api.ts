@@ -16,7 +16,7 @@ export const newEmail = () => `${randomUUID()}@example.com`;
 const answerOf = async (response: Response) => ({
   status: response.status,
   headers: response.headers,
-  body: await response.json(),
+  body: JSON.parse(await response.text()),
 });
 
 /** A client of the API, as a guest or with a token. `network` counts behind a trusted proxy. */
