@@ -11,12 +11,13 @@ import {
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 
+import type { AudioOpener } from '@/features/analyses/useAudioSource';
 import { useIsForeground } from '@/features/core/foreground';
 import { useScreenAwake } from '@/features/core/useScreenAwake';
 
+import { watchUnplugging } from './headphones';
 import { createPlayback, type Playback } from './playback';
 import type { PlaybackState } from './playbackState';
-import type { AudioOpener } from './soundHolder';
 
 const PlaybackContext = createContext<Playback | null>(null);
 
@@ -38,6 +39,7 @@ export function PlaybackProvider(props: PlaybackProviderProps): ReactElement {
 
   useLayoutEffect(() => playback.store.setState({ durationSec }), [playback, durationSec]);
   useLayoutEffect(() => (open ? playback.attach(open) : undefined), [playback, open]);
+  useEffect(() => watchUnplugging(playback.interrupt), [playback]);
   useEffect(() => {
     if (!isFocused || !mayPlay) playback.interrupt();
   }, [playback, isFocused, mayPlay]);

@@ -8,6 +8,20 @@ import { playableSec } from '../support/fakeAudioRecorder';
 import { passTime, press, screen } from '../support/renderApp';
 import { drag, openSong, slider, song, SONG_URI } from './openSong';
 
+const mockUnplugListeners = new Set<() => void>();
+jest.mock('expo', () => {
+  const expo = jest.requireActual('expo');
+  const headphones = {
+    addListener(name, listener) {
+      if (name === 'onUnplugged') mockUnplugListeners.add(listener);
+      return { remove: () => mockUnplugListeners.delete(listener) };
+    },
+  };
+  const requireOptionalNativeModule = (name) =>
+    name === 'Headphones' ? headphones : expo.requireOptionalNativeModule(name);
+  return { ...expo, requireOptionalNativeModule };
+});
+
 const CANNOT_PLAY = 'This device couldn’t play this OGG file. Analysis is not affected.';
 
 const isAnySounding = () => players.some(({ playing }) => playing);
@@ -54,6 +68,15 @@ test('on iOS, a song that unplugged headphones paused does not restart by itself
   expect(isAnySounding()).toBe(false);
   await press('Play');
   expect(Math.floor(song().currentTime)).toBeGreaterThanOrEqual(3);
+});
+
+test('on Android, unplugging headphones pauses the song', async () => {
+  Platform.OS = 'android';
+  await openSong();
+  await press('Play');
+  act(() => mockUnplugListeners.forEach((listener) => listener()));
+  expect(isAnySounding()).toBe(false);
+  expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
 });
 
 test('leaving the app stops the song, even if the player’s own report comes too late', async () => {
