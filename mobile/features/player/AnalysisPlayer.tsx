@@ -1,46 +1,44 @@
+import { MAX_ANALYZED_SEC } from '@key-and-tempo/contract';
 import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/Text';
-import { useSession } from '@/features/account/sessionStore';
 import type { LocalAnalysis } from '@/features/analyses/localAnalysis';
-import { openRemoteAudio } from '@/features/core/api/remoteAudio';
-import { openAudio } from '@/features/core/files/audioFiles';
-import { useIsOffline } from '@/features/core/network';
+import { useAudioSource } from '@/features/analyses/useAudioSource';
 import { useTextScale } from '@/theme/useTextScale';
 
 import { LoopButton, LoopPrompt } from './LoopControls';
 import type { NumberedBar } from './loops';
+import { withExactSeeking } from './mp3/exactSeeking';
 import { PlaybackProvider, usePlayback, usePlaybackControls } from './PlaybackProvider';
 import { PlayButton } from './PlayButton';
 import { ProblemMessage, SkipButton } from './Player';
 import { keepPractice } from './practice';
 import { SeekBar } from './SeekBar';
-import type { AudioOpener } from './soundHolder';
 import { SpeedButton, SpeedStrip } from './SpeedControls';
 
 /** In a lower window the player takes one row, unless large text needs the width. */
 const TWO_ROWS_FROM = 700;
 const LARGE_TEXT = 1.3;
+/** Twenty minutes at the highest bitrate, with a picture. */
+const LARGEST_MP3_BYTES = 60 * 1024 ** 2;
 
 interface AnalysisPlaybackProps {
   analysis: LocalAnalysis;
   children: ReactNode;
 }
 
-/** The playback of an analysis, from the audio on this device or else the account's copy. */
+/** The playback of an analysis, which its player and panels share. */
 export function AnalysisPlayback({ analysis, children }: AnalysisPlaybackProps): ReactElement {
-  const { id, ownerId, status, localAudioPath, remoteAudioPath, durationSec } = analysis;
-  const isOffline = useIsOffline();
-  const token = useSession(({ session }) => (session?.userId === ownerId ? session.idToken : null));
-  const streamingToken = !localAudioPath && remoteAudioPath && !isOffline ? token : null;
+  const { id, status, durationSec, sizeBytes } = analysis;
+  const source = useAudioSource(analysis).open;
+  // Longer audio has no chart to keep in step with, and would not fit in memory.
+  const needsExactSeeks = durationSec <= MAX_ANALYZED_SEC && sizeBytes <= LARGEST_MP3_BYTES;
 
-  const open = useMemo((): AudioOpener | null => {
-    if (status !== 'done') return null;
-    if (localAudioPath) return () => openAudio(localAudioPath);
-    if (!streamingToken) return null;
-    return (signal) => openRemoteAudio(`/analyses/${id}/audio`, streamingToken, signal);
-  }, [id, status, localAudioPath, streamingToken]);
+  const open = useMemo(() => {
+    if (!source || status !== 'done') return null;
+    return needsExactSeeks ? withExactSeeking(source) : source;
+  }, [source, status, needsExactSeeks]);
 
   return (
     <PlaybackProvider key={id} open={open} durationSec={durationSec}>
@@ -73,7 +71,14 @@ export function AnalysisPlayer(props: AnalysisPlayerProps): ReactElement {
   const [isSpeedOpen, setIsSpeedOpen] = useState(false);
   const { height } = useWindowDimensions();
   const textScale = useTextScale();
-  if (!hasAudio) return <NoAudio analysis={analysis} />;
+  const { absence } = useAudioSource(analysis);
+  if (!hasAudio) {
+    return (
+      <Text variant="subtitle" tone="faint" className="py-2 text-center">
+        {absence}
+      </Text>
+    );
+  }
 
   const track = isChoosingLoop ? <LoopPrompt /> : <SeekBar waveform={waveform} bars={bars} />;
   const speed = <SpeedButton isOpen={isSpeedOpen} onPress={() => setIsSpeedOpen(!isSpeedOpen)} />;
@@ -104,17 +109,5 @@ export function AnalysisPlayer(props: AnalysisPlayerProps): ReactElement {
         </>
       )}
     </View>
-  );
-}
-
-function NoAudio({ analysis }: { analysis: LocalAnalysis }): ReactElement {
-  const isOffline = useIsOffline();
-  const whenOnline = analysis.remoteAudioPath
-    ? 'Sign in to hear this audio'
-    : 'Audio is on another device';
-  return (
-    <Text variant="subtitle" tone="faint" className="py-2 text-center">
-      {isOffline ? 'Audio not available offline' : whenOnline}
-    </Text>
   );
 }

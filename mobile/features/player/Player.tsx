@@ -4,12 +4,12 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
+import type { AudioOpener } from '@/features/analyses/useAudioSource';
 
 import { PlaybackProvider, usePlayback, usePlaybackControls } from './PlaybackProvider';
 import type { PlaybackProblem } from './playbackState';
 import { PlayButton } from './PlayButton';
 import { SeekBar } from './SeekBar';
-import type { AudioOpener } from './soundHolder';
 
 interface PlayerProps {
   /** Must keep its identity between renders. */
@@ -48,6 +48,7 @@ export function SkipButton({ direction }: { direction: 1 | -1 }): ReactElement {
   const { seek, store } = usePlaybackControls();
   return (
     <IconButton
+      repeats
       icon={direction > 0 ? 'skipForward' : 'skipBack'}
       label={`${direction > 0 ? 'Forward' : 'Back'} ${SKIP_SEC} seconds`}
       onPress={() => seek(store.getState().positionSec + direction * SKIP_SEC)}

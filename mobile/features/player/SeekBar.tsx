@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/Text';
 import { formatDuration } from '@/features/core/formatDuration';
 import { useTheme } from '@/theme/ThemeScope';
+import { useTextScale } from '@/theme/useTextScale';
 
 import { type Drag, DragTarget } from './DragTarget';
 import { LoopHandles } from './LoopHandles';
@@ -20,11 +21,14 @@ interface SeekBarProps {
 }
 
 const SCREEN_READER_STEP_SEC = 5;
+/** A narrower bar names its loop in place of the time, so that it stays one line high. */
+const ROOM_FOR_BOTH_LABELS = 140;
 
 /** Seeks on a tap, and at the end of a drag. It redraws once a point or a second, not once a tick. */
 export function SeekBar({ waveform, bars = [] }: SeekBarProps): ReactElement {
   const { seek, store } = usePlaybackControls();
   const { colors } = useTheme();
+  const textScale = useTextScale();
   const durationSec = usePlayback((state) => state.durationSec);
   const loop = usePlayback((state) => state.loop);
   const [width, setWidth] = useState(0);
@@ -77,10 +81,12 @@ export function SeekBar({ waveform, bars = [] }: SeekBarProps): ReactElement {
       {handledLoop && (
         <LoopHandles ruler={ruler} loop={handledLoop} draft={loopDraft} onDraft={setLoopDraft} />
       )}
-      <View aria-hidden className="-mt-2.5 select-none flex-row flex-wrap justify-between gap-x-2">
-        <Text tabular testID="elapsed" variant="caption" tone="faint">
-          {formatDuration(shownSec)}
-        </Text>
+      <View aria-hidden className="-mt-2.5 select-none flex-row flex-wrap justify-center gap-x-2">
+        {(!shownLoop || width >= ROOM_FOR_BOTH_LABELS * textScale) && (
+          <Text tabular testID="elapsed" variant="caption" tone="faint" className="grow">
+            {formatDuration(shownSec)}
+          </Text>
+        )}
         <Text tabular variant="caption" tone={shownLoop ? 'accent' : 'faint'}>
           {shownLoop
             ? describeLoop(shownLoop, bars)

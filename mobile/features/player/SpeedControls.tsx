@@ -26,7 +26,7 @@ export function SpeedButton({ isOpen, onPress }: SpeedButtonProps): ReactElement
     <Touchable
       aria-label={`Speed, ${percent(rate)}${semitones ? ', transposed' : ''}`}
       aria-expanded={isOpen}
-      className={`min-w-13 items-center justify-center rounded-full border px-1 ${isChanged ? 'bg-accent-tint' : 'bg-inset'} ${isOpen ? 'border-accent' : 'border-transparent'}`}
+      className={`min-w-14 items-center justify-center rounded-full border px-1 ${isChanged ? 'bg-accent-tint' : 'bg-inset'} ${isOpen ? 'border-accent' : 'border-transparent'}`}
       onPress={onPress}
     >
       <Text tabular variant="section" tone={isChanged ? 'accent' : 'ink'}>
@@ -44,6 +44,7 @@ export function SpeedStrip(): ReactElement {
   return (
     <View className="flex-row items-center gap-2 pb-2">
       <IconButton
+        repeats
         icon="subtract"
         label="Slower"
         disabled={speed <= MIN_SPEED}
@@ -65,6 +66,7 @@ export function SpeedStrip(): ReactElement {
         ))}
       </View>
       <IconButton
+        repeats
         icon="add"
         label="Faster"
         disabled={speed >= MAX_SPEED}

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import type { AudioOpener } from '@/features/analyses/useAudioSource';
 import { prepareForPlayback } from '@/features/core/microphone/audioSession';
 
 import {
@@ -13,7 +14,7 @@ import {
   type Span,
 } from './playbackState';
 import { END_MARGIN_SEC, type Sound } from './sound';
-import { type AudioOpener, holdSound, type SoundHolder } from './soundHolder';
+import { holdSound, type SoundHolder } from './soundHolder';
 
 export interface Playback {
   store: StoreApi<PlaybackState>;

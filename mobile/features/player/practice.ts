@@ -1,8 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand';
 
-import { storedValue } from '@/features/core/storedValue';
+import { analysisStore } from '@/features/analyses/analysisStore';
 
 import { AT_REST, MAX_SPEED, MIN_SPEED, type PlaybackState } from './playbackState';
 
@@ -20,7 +19,7 @@ const SAVE_EVERY_SEC = 3;
 
 /** Restores an analysis's position, speed and loop, and stores their changes until it is stopped. */
 export function keepPractice(id: string, store: StoreApi<PlaybackState>): () => void {
-  const stored = storedValue(AsyncStorage, `practice:${id}`, practiceSchema);
+  const stored = analysisStore.playback(id, practiceSchema);
   let saved: Practice = AT_REST;
 
   // Losing one's place is not worth a message, so failures are dropped.

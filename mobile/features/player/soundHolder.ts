@@ -1,9 +1,8 @@
+import type { AudioOpener } from '@/features/analyses/useAudioSource';
 import type { OpenAudio } from '@/features/core/files/types';
 
 import type { PlaybackProblem } from './playbackState';
 import { createSound, type Sound, type StopCause } from './sound';
-
-export type AudioOpener = (signal: AbortSignal) => Promise<OpenAudio>;
 
 interface SoundEvents {
   onEnded: () => void;

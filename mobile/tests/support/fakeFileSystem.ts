@@ -16,6 +16,7 @@ export const CLOUD_PROVIDER = 'content://cloud';
 const join = (parts) => parts.map((part) => (part.uri ?? part).replace(/\/$/, '')).join('/');
 const folders = new Set(['file:///document', 'file:///cache']);
 
+export const FileMode = { ReadOnly: 'r' };
 export const UploadType = { BINARY_CONTENT: 0, MULTIPART: 1 };
 
 export class Directory {
@@ -86,6 +87,16 @@ export class File {
     if (disk.isFull) throw new Error('No space left on device');
     disk.files.set(this.uri, content.length);
     disk.contents.set(this.uri, content);
+  }
+  async bytes() {
+    return this.read(this.size);
+  }
+  open() {
+    return { readBytes: (length) => this.read(length), close() {} };
+  }
+  private read(length) {
+    if (!this.exists) throw new Error('The file does not exist');
+    return disk.contents.get(this.uri)?.slice(0, length) ?? new Uint8Array(length);
   }
   async text() {
     if (!this.exists) throw new Error('The file does not exist');

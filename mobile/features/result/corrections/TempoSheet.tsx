@@ -35,20 +35,26 @@ export function TempoSheet({ analysis, onClose }: EditorProps): ReactElement {
           onSubmitEditing={finish}
         />
         <View className="flex-row flex-wrap gap-2">
-          {SCALINGS.map(({ label, spoken, factor }) => (
-            <Button
-              key={label}
-              kind="tinted"
-              className="grow"
-              label={label}
-              aria-label={spoken}
-              disabled={!draft.canScale(factor)}
-              onPress={() => draft.scale(factor)}
-            />
+          {SCALINGS.map((pair) => (
+            <View key={pair[0].label} className="grow flex-row gap-2">
+              {pair.map(({ label, spoken, factor }) => (
+                <Button
+                  key={label}
+                  repeats
+                  kind="tinted"
+                  className="grow"
+                  label={label}
+                  aria-label={spoken}
+                  disabled={!draft.canScale(factor)}
+                  onPress={() => draft.scale(factor)}
+                />
+              ))}
+            </View>
           ))}
         </View>
       </Card>
       <Touchable
+        repeats
         className="items-center gap-1 rounded-card bg-gold-tint px-4 py-8"
         onPress={draft.tap}
       >

@@ -1,10 +1,15 @@
 import { bpmSchema } from '@key-and-tempo/contract';
 
+/** In pairs that undo each other. */
 export const SCALINGS = [
-  { label: '÷2', spoken: 'Halve the tempo', factor: 0.5 },
-  { label: '×2/3', spoken: 'Two thirds of the tempo', factor: 2 / 3 },
-  { label: '×3/2', spoken: 'One and a half times the tempo', factor: 3 / 2 },
-  { label: '×2', spoken: 'Double the tempo', factor: 2 },
+  [
+    { label: '÷2', spoken: 'Halve the tempo', factor: 1 / 2 },
+    { label: '×2', spoken: 'Double the tempo', factor: 2 },
+  ],
+  [
+    { label: '×2/3', spoken: 'Two thirds of the tempo', factor: 2 / 3 },
+    { label: '×3/2', spoken: 'One and a half times the tempo', factor: 3 / 2 },
+  ],
 ];
 
 /** A longer pause than this starts a new count. */
@@ -18,7 +23,7 @@ export function parseBpm(text: string): ReturnType<typeof bpmSchema.safeParse> {
 
 /** A stored 44.5 is exactly half of a detected 88.9, so that doubling it gives 88.9 again. */
 export function unroundedBpm(bpm: number | null, detectedBpm: number | null): number | null {
-  const scalings = SCALINGS.map(({ factor }) => (detectedBpm ?? 0) * factor);
+  const scalings = SCALINGS.flat().map(({ factor }) => (detectedBpm ?? 0) * factor);
   return scalings.find((scaled) => Number(scaled.toFixed(1)) === bpm) ?? bpm;
 }
 
