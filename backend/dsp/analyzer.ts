@@ -1,24 +1,24 @@
-import type { Findings, Timeline } from '@key-and-tempo/contract';
-
-import { createAnalyser } from './analyser';
+import { createFrontEnd } from './frames';
+import { createDownmix } from './frontEnd/downmix';
+import { loadNetworks, type ModelReader } from './networks';
+import { judge, type Verdict } from './verdict';
 
 /** Listens to interleaved stereo at `SAMPLE_RATE`. How it is chunked never changes the answer. */
 export interface Analyzer {
   /** Takes whole frames. The caller may reuse `stereo` once this returns. */
   push(stereo: Float32Array): void;
-  /** The next samples do not follow on from the last: they start another excerpt. */
-  cut(): void;
-  finish(): Promise<Findings & { timeline: Timeline }>;
+  finish(): Promise<Verdict>;
 }
 
-/** Gives the bytes of a file in `models/`. */
-export type ModelReader = (fileName: string) => Promise<Uint8Array>;
-
 /** Call it once a thread. The function that it gives starts one analysis. */
-export async function loadAnalyzer(_readModel: ModelReader): Promise<() => Analyzer> {
+export async function loadAnalyzer(readModel: ModelReader): Promise<() => Analyzer> {
+  const networks = await loadNetworks(readModel);
   return () => {
-    const detector = createAnalyser();
-    const timeline = { beats: [], chords: [], keys: [], waveform: [] };
-    return { ...detector, finish: async () => ({ ...detector.finish(), timeline }) };
+    const downmix = createDownmix();
+    const frontEnd = createFrontEnd();
+    return {
+      push: (stereo) => frontEnd.push(downmix(stereo)),
+      finish: () => judge(frontEnd.finish(), networks),
+    };
   };
 }

@@ -48,7 +48,6 @@ async function analyze(
       analyzer.push(block);
       heardSec += secondsIn(block);
     }
-    analyzer.cut();
     // A damaged stretch only lowers `analyzedSec`, but a crash must not pass unseen.
     await decoding.succeeded;
   }

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 
-import { createAnalyser } from '../../dsp/analyser';
-import { SAMPLE_RATE } from '../../dsp/detector';
+import { SAMPLE_RATE } from '../../dsp/frames';
 import { synthesizeSong } from '../audio/synth';
+import { hear, keyOf } from './hear';
 
 const major = (root) => [root, root + 4, root + 7];
 const minor = (root) => [root, root + 3, root + 7];
@@ -18,16 +18,8 @@ const LOOPS = [
   ['i iv VII III', 'minor', [minor(0), minor(5), major(10), major(3)]],
 ] as const;
 
-function keyOf(options) {
-  const mono = synthesizeSong({ sampleRate: SAMPLE_RATE, ...options });
-  const analyser = createAnalyser();
-  analyser.push(Float32Array.from({ length: 2 * mono.length }, (_, at) => mono[at >> 1]));
-  const { keyTonic, keyMode } = analyser.finish();
-  return { tonic: keyTonic, mode: keyMode };
-}
-
 for (const [name, mode, chords] of LOOPS) {
-  it(`a loop of ${name} is in the key of its first chord, not its relative`, () => {
+  it(`a loop of ${name} is in the key of its first chord, not its relative`, async () => {
     for (const [tonic, bpm, bars, drums] of [
       [0, 120, 4, true],
       [3, 90, 4, false],
@@ -35,7 +27,15 @@ for (const [name, mode, chords] of LOOPS) {
       [9, 100, 8, false],
     ] as const) {
       const key = { tonic, mode };
-      assert.deepEqual(keyOf({ key, chords, bpm, drums, seconds: (240 * bars) / bpm }), key);
+      const options = {
+        key,
+        chords,
+        bpm,
+        drums,
+        seconds: (240 * bars) / bpm,
+        sampleRate: SAMPLE_RATE,
+      };
+      assert.deepEqual(keyOf(await hear(synthesizeSong(options))), key);
     }
   });
 }

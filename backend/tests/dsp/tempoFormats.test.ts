@@ -4,11 +4,11 @@ import { join } from 'node:path';
 import { describe, it } from 'node:test';
 
 import { ROOM_FILTER } from '../../../bench/corpus';
-import { SAMPLE_RATE } from '../../dsp/detector';
-import { createTempoDetector } from '../../dsp/tempo/tempoDetector';
+import { SAMPLE_RATE } from '../../dsp/frames';
 import { writeAudioFile } from '../audio/encode';
 import { synthesizeSong } from '../audio/synth';
 import { tempFolder } from '../support/files';
+import { tempoOf } from './hear';
 
 const BPM = 127.5;
 const SONG = synthesizeSong({ key: { tonic: 2, mode: 'minor' }, bpm: BPM, seconds: 12 });
@@ -28,15 +28,16 @@ const VERSIONS = {
 function tempoOfFile(path: string) {
   const output = ['-ac', '1', '-ar', String(SAMPLE_RATE), '-f', 'f32le', 'pipe:1'];
   const bytes = execFileSync('ffmpeg', ['-v', 'error', '-i', `file:${path}`, ...output]);
-  const detector = createTempoDetector();
-  detector.push(new Float32Array(new Uint8Array(bytes).buffer));
-  return detector.finish().bpm;
+  return tempoOf(new Float32Array(new Uint8Array(bytes).buffer));
 }
 
 describe('the tempo survives encoding', () => {
   for (const [name, outputArgs] of Object.entries(VERSIONS)) {
-    it(name, () => {
-      assert.equal(tempoOfFile(writeAudioFile(join(folder, name), SONG, { outputArgs })), BPM);
+    it(name, async () => {
+      assert.equal(
+        await tempoOfFile(writeAudioFile(join(folder, name), SONG, { outputArgs })),
+        BPM,
+      );
     });
   }
 });

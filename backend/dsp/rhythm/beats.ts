@@ -1,0 +1,113 @@
+import { STEPS_PER_SEC } from '../frontEnd/grid';
+import { indexOfMax, sigmoid } from '../numbers';
+
+export interface TrackedBeat {
+  sec: number;
+  /** The network's chance of a beat here, and that of a downbeat. */
+  strength: number;
+  downbeatStrength: number;
+}
+
+export const T = { sway: 0.025, cap: 5, pull: 25, floor: 0.02, down: 0.3, range: 1.35, faint: 0.1 };
+/** The chance of a beat at which placing one neither gains nor loses. */
+const NEUTRAL_CHANCE = 0.25;
+/** 40 dB under the loud parts. */
+const SILENT_LEVEL = 0.01;
+/** The count goes on through a shorter silence. */
+const LONGEST_BREAK_SEC = 4;
+
+/** Viterbi over each step and the interval that led to it, so that the tempo may drift smoothly. */
+function bestSteps(gains: Float32Array, period: number): number[] {
+  const shortest = Math.round(period / T.range);
+  const count = Math.round(period * T.range) - shortest + 1;
+  const sway = 0.7 + T.sway * period;
+  const reach = Math.ceil(sway * Math.sqrt(2 * T.cap));
+  const changeCosts = Float32Array.from(
+    { length: reach },
+    (_, change) => 0.5 * (change / sway) ** 2,
+  );
+  const intervalCosts = Float32Array.from(
+    { length: count },
+    (_, index) => T.pull * Math.log((shortest + index) / period) ** 2,
+  );
+  const scores = new Float32Array(gains.length * count);
+  const earlier = new Uint8Array(scores.length);
+  const bestAt = new Uint8Array(gains.length);
+
+  for (let step = 0; step < gains.length; step++) {
+    for (let index = 0, row = step * count; index < count; index++) {
+      const last = step - shortest - index;
+      let best = 0;
+      if (last >= 0) {
+        // Any jump is open at a fixed cost, as after an edit or a held note.
+        let from = bestAt[last];
+        best = scores[last * count + from] - T.cap;
+        for (
+          let other = Math.max(0, index - reach + 1);
+          other < Math.min(count, index + reach);
+          other++
+        ) {
+          const score = scores[last * count + other] - changeCosts[Math.abs(other - index)];
+          if (score > best) {
+            best = score;
+            from = other;
+          }
+        }
+        earlier[row + index] = from;
+      }
+      scores[row + index] = best + gains[step] - intervalCosts[index];
+      if (scores[row + index] > scores[row + bestAt[step]]) bestAt[step] = index;
+    }
+  }
+
+  const tailStart = count * Math.max(0, gains.length - Math.ceil(period));
+  const end = tailStart + indexOfMax(scores.subarray(tailStart));
+  const steps: number[] = [];
+  for (let step = Math.floor(end / count), index = end % count; step >= 0;) {
+    steps.push(step);
+    [step, index] = [step - shortest - index, earlier[step * count + index]];
+  }
+  return steps.reverse();
+}
+
+/** The top of the parabola through the beat's logits, which places it between steps. */
+function exactStep(pulses: Float32Array, step: number): number {
+  const [before, at, after] = [-2, 0, 2].map((offset) => pulses[2 * step + offset]);
+  const bend = before - 2 * at + after;
+  return bend < 0 ? step + Math.max(-1, Math.min(1, (before - after) / (2 * bend))) : step;
+}
+
+/** Leaves out the count before the music, after it and through its long pauses. */
+function whileMusicPlays(beats: TrackedBeat[], levels: Float32Array): TrackedBeat[] {
+  const sounds = ({ sec }: TrackedBeat): boolean => {
+    const step = Math.round(sec * STEPS_PER_SEC);
+    return levels.subarray(step, step + 4).some((level) => level > SILENT_LEVEL);
+  };
+  const heard = beats.flatMap((beat, index) => (sounds(beat) ? index : []));
+  const first = heard.findIndex((index) => beats[index].strength > T.faint);
+  const last = heard.findLastIndex((index) => beats[index].strength > T.faint);
+  return heard.slice(first, last + 1).flatMap((index, place, kept) => {
+    const next = kept[place + 1] ?? index + 1;
+    const isPause = beats[next - 1].sec - beats[index].sec > LONGEST_BREAK_SEC;
+    return beats.slice(index, isPause ? index + 1 : next);
+  });
+}
+
+/** The beats near `roughBpm` that fit the network's pulses best. */
+export function trackBeats(
+  pulses: Float32Array,
+  levels: Float32Array,
+  roughBpm: number,
+): TrackedBeat[] {
+  const gains = new Float32Array(levels.length);
+  for (let step = 0; step < gains.length; step++) {
+    const chance = sigmoid(pulses[2 * step]) + T.down * sigmoid(pulses[2 * step + 1]);
+    gains[step] = levels[step] > 0 ? Math.log((chance + T.floor) / NEUTRAL_CHANCE) : 0;
+  }
+  const beats = bestSteps(gains, (60 * STEPS_PER_SEC) / roughBpm).map((step) => ({
+    sec: exactStep(pulses, step) / STEPS_PER_SEC,
+    strength: sigmoid(pulses[2 * step]),
+    downbeatStrength: sigmoid(pulses[2 * step + 1]),
+  }));
+  return whileMusicPlays(beats, levels);
+}
