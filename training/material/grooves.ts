@@ -1,10 +1,12 @@
+import type { Chance } from './chance';
+
 /**
  * One bar, a character a step: `x` always sounds, `.` never does, and a digit gives the chance in
  * tenths. Spaces separate the beats.
  */
 export type Pattern = string;
 
-export interface Style {
+export interface Groove {
   /** The range in which its producers and players count it. */
   bpm: [low: number, high: number];
   /** The chance that every second step comes late. */
@@ -29,7 +31,7 @@ const TRESILLO = 'x..x ..x. x..x ..x.';
 type Row = [
   name: string,
   share: number,
-  bpm: Style['bpm'],
+  bpm: Groove['bpm'],
   swing: number,
   kick: Pattern,
   snare: Pattern,
@@ -59,10 +61,37 @@ const ROWS: Row[] = [
   ['ballad',      1, [60, 84],   0.1, 'x..1 ..42 8.3. ...1', BACKBEAT,              [EIGHTHS, SIXTEENTHS]],
   ['shuffle',     1, [80, 150],  0,   'x.. ..4 9.. ..3',     '... x.. ... x.1',     ['x.x x.x x.x x.x', 'x.. x.x x.. x.x']],
   ['twelve-eight',1, [54, 84],   0,   'x.. ..5 9.. ..3',     '... x.. ... x..',     ['xxx xxx xxx xxx']],
-  ['waltz',       1, [84, 180],  0,   'x... .... ..1.',      '.... 7... 9...',      ['x... x... x...', 'x.x. x.x. x.x.']],
+  ['triplets',    2, [100, 150], 0,   'x.. x.. x.. x..',     '... 6.. ... 6..',     ['xxx xxx xxx xxx', '.xx .xx .xx .xx', 'x.x .x. x.x .x.']],
+  ['swing',       2, [100, 210], 0,   '5.. ..1 3.. ..1',     '..1 ..2 ..1 ..3',     ['x.. x.8 x.. x.8']],
+  ['two-step',    2, [84, 135],  0.2, QUARTERS,              OFFBEATS,              [EIGHTHS, SIXTEENTHS]],
+  ['bossa',       1, [110, 165], 0,   'x... ..x. x... ..x.', '7... ..7. .... 7...', [EIGHTHS]],
+  ['jig',         1, [56, 126],  0,   'x.. ..2',             '... x..',             ['xxx xxx', 'x.x x.x']],
+  ['waltz',       4, [84, 190],  0,   'x... .... ..1.',      '.... 7... 9...',      ['x... x... x...', 'x.x. x.x. x.x.']],
+  ['jazz waltz',  1, [84, 180],  0,   'x.. ... ..1',         '... 4.3 7..',         ['x.. x.x x..']],
 ];
 
-/** Each style as often as its share says, so that a plain draw follows the shares. */
-export const STYLES: Style[] = ROWS.flatMap(([, share, bpm, swing, kick, snare, hats]) =>
+/** Each groove as often as its share says, so that a plain draw follows the shares. */
+export const GROOVES: Groove[] = ROWS.flatMap(([, share, bpm, swing, kick, snare, hats]) =>
   Array.from({ length: share }, () => ({ bpm, swing, kick, snare, hats })),
 );
+
+export const beatsPerBarOf = ({ kick }: Groove): number => kick.split(' ').length;
+export const stepsPerBeatOf = ({ kick }: Groove): number => kick.indexOf(' ');
+
+export interface Hit {
+  /** In beats from the start of the bar. */
+  at: number;
+  /** Up to the next hit, or the end of the bar. */
+  beats: number;
+}
+
+/** Settles a pattern's chances. */
+export function drawHits(pattern: Pattern, chance: Chance): Hit[] {
+  const beats = pattern.split(' ');
+  const times = beats.flatMap((steps, beat) =>
+    [...steps].flatMap((step, index) =>
+      step === 'x' || chance.happens(Number(step) / 10) ? beat + index / steps.length : [],
+    ),
+  );
+  return times.map((at, index) => ({ at, beats: (times[index + 1] ?? beats.length) - at }));
+}

@@ -1,18 +1,14 @@
 import type { Mode } from '@key-and-tempo/contract';
 
-import type { Chance } from '../chance';
+import type { Chord } from '../../bench/harte';
+import type { Chance } from './chance';
+import { type Sheet, spreadChords } from './sheet';
 
-export type Style = 'loop' | 'riff' | 'song' | 'jazz';
-
-/** Semitones: the root above the tonic, and the chord's tones above its root. */
-export interface Chord {
-  root: number;
-  tones: number[];
-}
+export type Idiom = 'loop' | 'riff' | 'song' | 'jazz' | 'blues';
 
 // Stock progressions, a chord a bar. A comma joins two chords that share a bar.
 // prettier-ignore
-const PROGRESSIONS: Record<Style, Record<Mode, string[]>> = {
+const PROGRESSIONS: Record<Idiom, Record<Mode, string[]>> = {
   loop: {
     major: [
       'I V vi IV', 'I vi IV V', 'I IV', 'I IV V IV', 'I IV vi V', 'I iii vi IV', 'I ii', 'I V IV IV',
@@ -42,9 +38,18 @@ const PROGRESSIONS: Record<Style, Record<Mode, string[]>> = {
     ],
     minor: [
       'i iv V i', 'i bVI bIII bVII', 'i bVII bVI V', 'i iv bVII bIII bVI iio V i', 'i i iv iv i V i i',
+      'i iv V V', 'i i V V V V i i', 'i bVI iv V', 'i iv i V',
       'i v iv i', 'bVI bVII i i', 'i IV i IV', 'iv v i i', 'i bIII IV bVI i V i i', 'i i bVI V',
       'i bVII bVI bVII', 'iv i V i', 'i ii bIII ii', 'i i iv bVII', 'iv bVII i i', 'bVI v i i',
     ],
+  },
+  blues: {
+    major: [
+      'I7 I7 I7 I7 IV7 IV7 I7 I7 V IV7 I7 V', 'I7 IV7 I7 I7 IV7 IV7 I7 I7 V IV7 I7 I7', 'I7 I7 IV7 I7',
+      'I7 I7 I7 I7 IV7 IV7 I7 I7 V V I7 I7', 'I7 V IV7 IV7 I7 V I7,IV7 I7,V', 'I7 I7 I7 IV7', 'I7',
+      'I7 I7 bVII IV7', 'I7 I7 IV7 IV7 I7 V I7 I7', 'I7 IV7 I7 V',
+    ],
+    minor: ['i i i i iv iv i i v iv i i', 'i iv i i iv iv i i bVI7 V i V', 'i i i i iv iv i i V V i i'],
   },
   jazz: {
     major: [
@@ -76,12 +81,14 @@ const FREE_LOOP_SHARE = 0.6;
 const NUMERALS = ['I', '', 'II', '', 'III', 'IV', '', 'V', '', 'VI', '', 'VII'];
 const MAJOR_SEVENTH_ROOTS = { major: [0, 5], minor: [1, 3, 8] };
 
-function parseChord(symbol: string, mode: Mode): Chord {
+/** Always a seventh chord. */
+function parseNumeral(symbol: string, mode: Mode): Chord {
   const [, flat, numeral, suffix] = /^(b?)([iv]+)([o7]?)$/i.exec(symbol) ?? [];
   const root = NUMERALS.indexOf(numeral.toUpperCase()) - flat.length;
   const isMajor = numeral === numeral.toUpperCase();
   const hasMajorSeventh = isMajor && !suffix && MAJOR_SEVENTH_ROOTS[mode].includes(root);
-  return { root, tones: [0, isMajor ? 4 : 3, suffix === 'o' ? 6 : 7, hasMajorSeventh ? 11 : 10] };
+  const tones = [0, isMajor ? 4 : 3, suffix === 'o' ? 6 : 7, hasMajorSeventh ? 11 : 10];
+  return { root, tones, bass: 0 };
 }
 
 function drawFreeBars(mode: Mode, chance: Chance): string[] {
@@ -89,11 +96,53 @@ function drawFreeBars(mode: Mode, chance: Chance): string[] {
   return [first, later, later, later].map((chords) => chance.pick(chords.split(' ')));
 }
 
-/** A progression as bars of one or two seventh chords. */
-export function drawProgression(style: Style, mode: Mode, chance: Chance): Chord[][] {
-  const bars =
-    style === 'loop' && chance.happens(FREE_LOOP_SHARE)
+const SEVENTH_CHANCES: Record<Idiom, number[]> = {
+  loop: [0, 0, 0.3, 1],
+  riff: [0, 0, 0.2],
+  song: [0, 0, 0.15, 0.5],
+  jazz: [1],
+  blues: [1],
+};
+
+export interface SheetOrder {
+  idiom: Idiom;
+  mode: Mode;
+  beatsPerBar: number;
+  barCount: number;
+  /** How many bars of the sheet each bar of the progression fills: ½, 1 or 2. */
+  stretch: number;
+}
+
+/** A stock progression on C, repeated or followed by others until the sheet is full. */
+export function drawSheet(order: SheetOrder, chance: Chance): Sheet {
+  const { idiom, mode, beatsPerBar, barCount, stretch } = order;
+  const seventhChance = chance.pick(SEVENTH_CHANCES[idiom]);
+  function drawChord(symbol: string): Chord {
+    const { root, tones } = parseNumeral(symbol, mode);
+    const isSeventh = chance.happens(seventhChance + (symbol === 'V' ? 0.3 : 0));
+    const ninth = isSeventh && tones[2] === 7 && root !== 4 && chance.happens(0.2) ? [2] : [];
+    const bass = chance.happens(0.08) ? chance.pick(tones.slice(1, 3)) : 0;
+    return { root, tones: [...tones.slice(0, isSeventh ? 4 : 3), ...ninth], bass };
+  }
+  function drawPhrase(): Chord[] {
+    const isFree = idiom === 'loop' && chance.happens(FREE_LOOP_SHARE);
+    const bars = isFree
       ? drawFreeBars(mode, chance)
-      : chance.pick(PROGRESSIONS[style][mode]).split(' ');
-  return bars.map((bar) => bar.split(',').map((symbol) => parseChord(symbol, mode)));
+      : chance.pick(PROGRESSIONS[idiom][mode]).split(' ');
+    const beats = Math.ceil(beatsPerBar * stretch);
+    return bars.flatMap((bar) => spreadChords(bar.split(',').map(drawChord), beats));
+  }
+  const chords: Chord[] = [];
+  for (let phrase = drawPhrase(); chords.length < barCount * beatsPerBar; chords.push(...phrase)) {
+    if (idiom !== 'loop' && chords.length % (8 * beatsPerBar) === 0 && chance.happens(0.5)) {
+      phrase = drawPhrase();
+    }
+  }
+  return {
+    bars: Array.from({ length: barCount }, (_, bar) => ({
+      chords: chords.slice(bar * beatsPerBar, (bar + 1) * beatsPerBar),
+      key: { tonic: 0, mode },
+    })),
+    isBluesy: idiom === 'blues' || (idiom === 'riff' && chance.happens(0.5)),
+  };
 }

@@ -1,4 +1,4 @@
-import { seededRandom } from '../../backend/tests/audio/synth';
+import { createHash } from 'node:crypto';
 
 export interface Chance {
   between(low: number, high: number): number;
@@ -8,9 +8,15 @@ export interface Chance {
   pick<Item>(items: readonly Item[]): Item;
 }
 
-export function createChance(seed: number): Chance {
-  // Neighbouring seeds would otherwise start with nearly the same number.
-  const random = seededRandom(Math.imul(seed ^ (seed >>> 3), 0x9e3779b1) ^ (seed << 13));
+/** The same draws for the same `seed`, and unrelated ones for any other. */
+export function createChance(seed: string): Chance {
+  let state = createHash('sha256').update(seed).digest().readUInt32LE() || 1;
+  function random(): number {
+    state ^= state << 13;
+    state ^= state >>> 17;
+    state ^= state << 5;
+    return (state >>> 0) / 2 ** 32;
+  }
   const below = (count: number): number => Math.floor(random() * count);
   return {
     between: (low, high) => low + random() * (high - low),
