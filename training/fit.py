@@ -2,7 +2,7 @@
 
 import argparse
 import time
-from collections import Counter
+from collections import defaultdict
 from pathlib import Path
 
 import torch
@@ -34,7 +34,7 @@ def fit(task: Task, step_count: int) -> None:
 
     schedules = [torch.optim.lr_scheduler.LambdaLR(optimizer, pace) for optimizer in optimizers]
     report_every = max(1, step_count // REPORTS)
-    totals: dict[str, float] = Counter()
+    totals: dict[str, float] = defaultdict(float)
     for step, batch in zip(range(1, step_count + 1), task.batches(), strict=False):
         losses = task.losses(batch)
         task.network.zero_grad()

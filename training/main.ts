@@ -1,4 +1,5 @@
-// Refits the models: npm run fit -- MUSIC ROOMS CHARTS. With --tiny, it only shows that a fit runs.
+// Refits the models: npm run fit -- MUSIC ROOMS CHARTS.
+// With --check, it lints and type-checks the Python, and shows that a tiny fit runs.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { cpSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
@@ -17,7 +18,7 @@ import {
   type Networks,
 } from '../backend/dsp/networks';
 import { judge } from '../backend/dsp/verdict';
-import { ROOT, stopWith } from '../scripts/setup/commands';
+import { ROOT, stopWith, succeeds } from '../scripts/setup/commands';
 import { printHeldOutFigures } from './evaluate';
 import { LAYOUT } from './layout';
 import { createChance } from './material/chance';
@@ -90,6 +91,19 @@ async function fit(folders: Order['folders']): Promise<void> {
   );
 }
 
+function checkPython(): void {
+  ensurePython();
+  const checks = [
+    ['ruff', 'check'],
+    ['ruff', 'format', '--check'],
+    ['mypy', '.'],
+  ];
+  const cwd = join(ROOT, 'training');
+  const failed = checks.filter(([name, ...args]) => !succeeds(pythonProgram(name), args, { cwd }));
+  if (failed.length > 0)
+    stopWith(`Failed checks: ${failed.map((check) => check.join(' ')).join(', ')}`);
+}
+
 /** Five steps teach nothing, but the analyzer must be able to run what they export. */
 async function tryTinyModels(): Promise<void> {
   const networks = await loadNetworks((fileName) => readFile(join(MODELS, fileName)));
@@ -104,14 +118,15 @@ async function tryTinyModels(): Promise<void> {
 }
 
 const { values: flags, positionals } = parseArgs({
-  options: { tiny: { type: 'boolean' }, figures: { type: 'boolean' } },
+  options: { check: { type: 'boolean' }, figures: { type: 'boolean' } },
   allowPositionals: true,
 });
 // npm runs scripts from the project's root, and says in INIT_CWD where the user was.
 const [music, rooms, charts] = positionals.map((path) =>
   resolve(process.env.INIT_CWD ?? '.', path),
 );
-if (flags.tiny) {
+if (flags.check) {
+  checkPython();
   await fit(undefined);
   await tryTinyModels();
 } else if (flags.figures ? rooms : charts) {
@@ -121,5 +136,5 @@ if (flags.tiny) {
   }
   await printHeldOutFigures(music, rooms, SHIPPED_MODELS);
 } else {
-  stopWith('Usage: npm run fit -- MUSIC ROOMS CHARTS | --figures MUSIC ROOMS | --tiny');
+  stopWith('Usage: npm run fit -- MUSIC ROOMS CHARTS | --figures MUSIC ROOMS | --check');
 }

@@ -32,8 +32,8 @@ def _transposed(pitches: Floats, semitones: int) -> Floats:
 
 def _purer(pitches: Floats, exponent: float) -> Floats:
     """Weakens all but each frame's strongest partials, towards the sine waves of a synthesizer."""
-    purer: Floats = pitches * (pitches / (pitches.max(1, keepdims=True) + 1e-6)) ** (exponent - 1)
-    return purer
+    shares = pitches / (pitches.max(1, keepdims=True) + 1e-6)
+    return np.asarray(pitches * shares ** (exponent - 1), np.float32)
 
 
 class HarmonyTask:
@@ -83,7 +83,9 @@ class HarmonyTask:
             length = min(example.seconds, longest, random.uniform(SHORTEST_CROP_SEC, 1.5 * longest))
             start = random.uniform(0, example.seconds - length)
             end, is_loop = start + length, False
-        return np.arange(start, end, frame_sec, np.float32)[: self.layout.window_frames], is_loop
+        return np.arange(start, end, frame_sec, dtype=np.float32)[
+            : self.layout.window_frames
+        ], is_loop
 
     def _draw_crop(self) -> Arrays:
         material, random = self.material, self.material.random

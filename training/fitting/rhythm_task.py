@@ -75,7 +75,7 @@ class RhythmTask:
         )
         seconds = example.seconds / speed if is_whole else length / layout.steps_per_sec
         if length == layout.window_steps and not is_whole:
-            seconds = random.choice([random.uniform(seconds, 50), SONG_SEC])
+            seconds = float(random.choice([random.uniform(seconds, 50), SONG_SEC]))
 
         places = first + speed * np.arange(length)
         rows, shares = places.astype(int), (places % 1).astype(np.float32)[:, None]
