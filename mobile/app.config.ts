@@ -5,6 +5,7 @@ import { withGradleProperties } from 'expo/config-plugins';
 
 import { version } from './package.json';
 import { withBackups } from './plugins/withBackups';
+import { withBuildSettings } from './plugins/withBuildSettings';
 import { PALETTES } from './theme/palettes';
 
 // A development build has its own id and scheme, so it installs beside a release.
@@ -13,6 +14,13 @@ const appId = isRelease ? 'app.keyandtempo' : 'app.keyandtempo.dev';
 
 if (isRelease && !process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
   throw new Error('A release build needs EXPO_PUBLIC_API_URL to be an https:// address.');
+}
+
+// The stores refuse a number that is not higher than the last, so by default it is the minute.
+const minute = String(Math.floor(Date.now() / 60_000));
+const buildNumber = isRelease ? process.env.BUILD_NUMBER || minute : '1';
+if (!/^[1-9]\d{0,8}$/.test(buildNumber)) {
+  throw new Error('BUILD_NUMBER must be a whole number of at most nine digits.');
 }
 
 const config: ExpoConfig = {
@@ -24,11 +32,13 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: appId,
+    buildNumber,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: appId,
+    versionCode: Number(buildNumber),
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
       monochromeImage: './assets/mark.png',
@@ -73,7 +83,9 @@ const STORAGE_LIMIT = {
   value: '200',
 } as const;
 
-export default withGradleProperties(withBackups(config), (gradle) => {
+const configured = isRelease ? withBuildSettings(config) : config;
+
+export default withGradleProperties(withBackups(configured), (gradle) => {
   gradle.modResults = [
     ...gradle.modResults.filter((item) => !('key' in item) || item.key !== STORAGE_LIMIT.key),
     STORAGE_LIMIT,
