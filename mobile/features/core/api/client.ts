@@ -5,6 +5,7 @@ import { reportUnexpected } from '../failures';
 import { useIsOffline } from '../network';
 import { API_URL } from './address';
 import { RequestFailure, type RequestFailureCode } from './RequestFailure';
+import { resumeOnReturn } from './resumeOnReturn';
 import { sendFile } from './sendFile';
 import type { FileUpload, RawAnswer } from './transport';
 
@@ -62,7 +63,7 @@ export function uploadFile<Answer>(
   call: Call<Answer> &
     Pick<FileUpload, 'method' | 'audioPath' | 'mimeType' | 'fields' | 'onProgress'>,
 ): Promise<Answer> {
-  return exchange(call, (signal, noteProgress) =>
+  const send = (signal: AbortSignal, noteProgress: () => void): Promise<RawAnswer> =>
     sendFile({
       ...call,
       url: API_URL + call.path,
@@ -72,8 +73,8 @@ export function uploadFile<Answer>(
         noteProgress();
         call.onProgress(fraction);
       },
-    }),
-  );
+    });
+  return resumeOnReturn(call.signal, () => exchange(call, send));
 }
 
 /** Sends one request, and throws a `RequestFailure` for every way that it can fail. */

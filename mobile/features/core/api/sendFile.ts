@@ -13,7 +13,8 @@ export async function sendFile(upload: FileUpload): Promise<RawAnswer> {
     parameters: upload.fields,
     headers: upload.headers,
     signal: upload.signal,
-    // The default, a background transfer, waits out a lost network where it should fail.
+    // The default, a background transfer, waits without a word for a network or server that is
+    // down. This kind is cut when the app is left, and `resumeOnReturn` then sends it again.
     sessionType: 'foreground',
     onProgress: ({ bytesSent, totalBytes }) => upload.onProgress(bytesSent / totalBytes),
   });
