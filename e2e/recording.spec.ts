@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { A_MINOR, button, expectAccessible, openTab, songFile } from './support/app';
-import { expect, liveMicrophones, test } from './support/microphone';
-import { recordTake, recordUntil } from './support/recording';
+import { layoutFaults } from './support/layoutFaults';
+import { expect, liveMicrophones, stallMicrophone, test } from './support/microphone';
+import { elapsedSec, recordTake, recordUntil } from './support/recording';
 
 // Eight bars, so that the microphone's loop keeps the beat.
 const song = () => songFile('song.wav', { key: A_MINOR, bpm: 120, seconds: 16 });
@@ -21,7 +22,7 @@ async function expectDraftToPlay(page: Page) {
   );
 }
 
-test('recording: a take is played, analysed and listed first in History', async ({
+test('recording: a take is played, analyzed and listed first in History', async ({
   openWithMicrophone,
 }) => {
   const page = await openWithMicrophone(song());
@@ -29,7 +30,7 @@ test('recording: a take is played, analysed and listed first in History', async 
   await expect(button(page, 'Start recording')).toBeVisible();
   await expectAccessible(page);
   await recordUntil(page, 14);
-  await expect(page.getByText('Enough to analyze')).toBeVisible();
+  await expect(page.getByText('Keep going to 0:30')).toBeVisible();
   await expect(page.getByRole('meter')).not.toHaveAttribute('aria-valuenow', '0');
   expect(await liveMicrophones(page)).toMatchObject([
     { autoGainControl: false, echoCancellation: false, noiseSuppression: false },
@@ -46,6 +47,60 @@ test('recording: a take is played, analysed and listed first in History', async 
   await expect(page.getByText('Ready')).toBeVisible();
   await openTab(page, 'History');
   await expect(page.getByRole('button', { name: /BPM/ }).first()).toContainText(title);
+});
+
+test('recording: a take that is stopped as the clock turns 0:05 is long enough', async ({
+  openWithMicrophone,
+}) => {
+  const page = await openWithMicrophone(song());
+  await page.goto('/record');
+  await recordUntil(page, 1);
+  await page.waitForFunction(() => {
+    if (document.querySelector('[role=timer]')!.textContent! < '0:05') return false;
+    document.querySelector<HTMLElement>('[aria-label="Stop recording"]')!.click();
+    return true;
+  });
+  await button(page, 'Analyze').click();
+  await expect(page.getByTestId('key')).toBeVisible();
+});
+
+test('recording: the clock and the take count sound, not the time that a starved microphone lost', async ({
+  openWithMicrophone,
+}) => {
+  const page = await openWithMicrophone(song());
+  await page.goto('/record');
+  await recordUntil(page, 1);
+  await stallMicrophone(page, 3000);
+  await expect.poll(() => elapsedSec(page), { intervals: [200] }).toBeGreaterThanOrEqual(6);
+  await button(page, 'Stop recording').click();
+  const shownSec = await page.getByRole('slider').getAttribute('aria-valuemax');
+  const answer = page.waitForResponse('**/analyses');
+  await button(page, 'Analyze').click();
+  const { durationSec } = await (await answer).json();
+  expect(durationSec).toBeGreaterThanOrEqual(Number(shownSec));
+});
+
+test('recording: the open take’s buttons are in view above the disc, also the last on a small phone', async ({
+  openWithMicrophone,
+}) => {
+  const page = await openWithMicrophone(song());
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/record');
+  const expectInView = async () => {
+    const disc = (await button(page, 'Start recording').boundingBox())!;
+    for (const name of ['Discard', 'Analyze']) {
+      await expect(button(page, name)).toBeInViewport({ ratio: 1 });
+      const { y, height } = (await button(page, name).boundingBox())!;
+      expect(y + height).toBeLessThan(disc.y);
+    }
+  };
+  for (let takes = 0; takes < 2; takes++) {
+    await recordTake(page, 1);
+    await expectInView();
+  }
+  await button(page, /[AP]M/).click();
+  await expectInView();
+  expect(await layoutFaults(page.getByTestId('draft'))).toEqual([]);
 });
 
 test('recording: a refused permission is explained, and noticed once it is given', async ({
@@ -83,7 +138,7 @@ test('recording: a draft survives a reload, and so does a take that the reload c
   await expect(page.getByTestId('draft')).toBeVisible();
 });
 
-test('recording: a take made offline, and stopped by a change of tab, is analysed online', async ({
+test('recording: a take made offline, and stopped by a change of tab, is analyzed online', async ({
   openWithMicrophone,
 }) => {
   const page = await openWithMicrophone(song());

@@ -52,4 +52,13 @@ export function liveMicrophones(page: Page) {
   );
 }
 
+/** Halts this browser's audio process for a while, as a starved machine does. */
+export async function stallMicrophone(page: Page, ms: number) {
+  const session = await page.context().browser()!.newBrowserCDPSession();
+  const { processInfo } = await session.send('SystemInfo.getProcessInfo');
+  const { id } = processInfo.find(({ type }) => type.includes('AudioService'))!;
+  process.kill(id, 'SIGSTOP');
+  await page.waitForTimeout(ms).finally(() => process.kill(id, 'SIGCONT'));
+}
+
 export { expect };

@@ -7,6 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { CuedScrollView } from './CuedScrollView';
 import { IconButton } from './IconButton';
+import { useIsLandscapePhone } from './layout/useIsLandscapePhone';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
@@ -25,14 +26,12 @@ const SLIDE = { duration: 220 };
 /** A drag closes the sheet if it would pass this distance, had it run on for `COAST_SEC`. */
 const CLOSING_DISTANCE = 100;
 const COAST_SEC = 0.1;
-/** In a lower window the sheet takes nearly all the height, and packs its frame tightly. */
-const ROOMY_HEIGHT = 500;
 
 /** Mount it to show it. */
 export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const isRoomy = height >= ROOMY_HEIGHT;
+  const isRoomy = !useIsLandscapePhone();
   const drop = useSharedValue(SLIDE_DISTANCE);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
   useEffect(() => drop.set(withTiming(0, SLIDE)), [drop]);

@@ -7,20 +7,21 @@ import { TextField } from './TextField';
 
 interface TitleDialogProps {
   title: string;
-  /** If it rejects, the dialog stays open with the typed text and shows `failure`. */
+  /** If it rejects, the dialog stays open with the typed text, and says why. */
   onSave: (title: string) => Promise<unknown>;
-  failure: string;
+  explainFailure: (error: unknown) => string;
   onClose: () => void;
 }
 
-export function TitleDialog({ title, onSave, failure, onClose }: TitleDialogProps): ReactElement {
+export function TitleDialog(props: TitleDialogProps): ReactElement {
+  const { title, onSave, explainFailure, onClose } = props;
   const [text, setText] = useState(title);
   const [error, setError] = useState<string | null>(null);
 
   function save(): void {
     const parsed = titleSchema.safeParse(text);
     if (!parsed.success) return setError(parsed.error.issues[0].message);
-    onSave(parsed.data).then(onClose, () => setError(failure));
+    onSave(parsed.data).then(onClose, (failure) => setError(explainFailure(failure)));
   }
 
   return (

@@ -4,15 +4,21 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Group } from '@/components/Group';
+import { IconButton } from '@/components/IconButton';
+import { Revealed } from '@/components/layout/Page';
 import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
+import { TitleDialog } from '@/components/TitleDialog';
+import { explainUnsaved } from '@/features/analyses/analysisActions';
 import { openAudio } from '@/features/core/files/audioFiles';
 import { formatDuration } from '@/features/core/formatDuration';
+import { shareTake } from '@/features/export/share';
 import { Player } from '@/features/player/Player';
 
 import { draftTitle } from './describeDraft';
-import { TOO_SHORT } from './messages';
+import { useDrafts } from './draftStore';
+import { describeShortfall } from './messages';
 import type { Draft } from './storedDraft';
 
 interface DraftActions {
@@ -21,7 +27,7 @@ interface DraftActions {
   onDiscard: (draft: Draft) => void;
 }
 
-/** The takes that wait to be analysed. One is open, at first the newest. */
+/** The takes that wait to be analyzed. One is open, at first the newest. */
 export function DraftList({
   drafts,
   ...actions
@@ -49,25 +55,42 @@ export function DraftList({
 
 function OpenDraft(props: DraftActions & { draft: Draft }): ReactElement {
   const { draft, canAnalyze, onAnalyze, onDiscard } = props;
-  const { path, durationSec } = draft;
+  const { id, path, durationSec } = draft;
+  const title = draftTitle(draft);
   const open = useCallback(() => openAudio(path), [path]);
-  const isTooShort = durationSec < MIN_DURATION_SEC;
+  const renameDraft = useDrafts((state) => state.renameDraft);
+  const [isRenaming, setIsRenaming] = useState(false);
+  const shortfall = describeShortfall(durationSec);
   return (
-    <View testID="draft" className="gap-4 p-4">
-      <Text role="heading" aria-level={2} variant="lead">
-        {draftTitle(draft)}
-      </Text>
+    <Revealed testID="draft" className="gap-4 p-4">
+      <View className="flex-row flex-wrap items-center justify-end gap-2">
+        <Text role="heading" aria-level={2} variant="row" className="min-w-[7.5rem] flex-1">
+          {title}
+        </Text>
+        <View className="flex-row gap-2">
+          <IconButton icon="edit" label="Rename take" onPress={() => setIsRenaming(true)} />
+          <IconButton icon="share" label="Share take" onPress={() => shareTake({ title, path })} />
+        </View>
+      </View>
       <Player open={open} format="m4a" durationSec={durationSec} />
-      {isTooShort && <Notice {...TOO_SHORT} />}
+      {shortfall && <Notice {...shortfall} />}
       <View className="flex-row flex-wrap gap-3">
         <Button kind="muted" label="Discard" className="grow" onPress={() => onDiscard(draft)} />
         <Button
           label="Analyze"
           className="grow"
-          disabled={!canAnalyze || isTooShort}
+          disabled={!canAnalyze || durationSec < MIN_DURATION_SEC}
           onPress={() => onAnalyze(draft)}
         />
       </View>
-    </View>
+      {isRenaming && (
+        <TitleDialog
+          title={title}
+          onSave={(typed) => renameDraft(id, typed)}
+          explainFailure={explainUnsaved}
+          onClose={() => setIsRenaming(false)}
+        />
+      )}
+    </Revealed>
   );
 }

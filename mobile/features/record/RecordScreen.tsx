@@ -13,7 +13,7 @@ import { openMicrophoneSettings } from '@/features/core/microphone/permission';
 import { DraftList } from './DraftList';
 import { DISC_CLEARANCE, RecordDisc } from './RecordDisc';
 import { RecordingStage } from './RecordingStage';
-import { useIsLandscapePhone } from './useIsLandscapePhone';
+import { useIsLandscapePhone } from '@/components/layout/useIsLandscapePhone';
 import { useRecordScreen } from './useRecordScreen';
 
 export function RecordScreen(): ReactElement {
@@ -24,20 +24,24 @@ export function RecordScreen(): ReactElement {
     messages,
     drafts,
     run,
-    hasAnalysis,
+    hasFailedAnalysis,
     isOffline,
     toggleRecording,
     analyze,
     discard,
   } = useRecordScreen();
   const isLandscape = useIsLandscapePhone();
-  const isBare = !problem && drafts.length === 0 && !hasAnalysis;
+  const isBare = !problem && drafts.length === 0 && !run.id;
   // A finished analysis opens its Result, which would cut a new take short.
   const hasDisc = !run.isWorking && !problem;
   return (
     <View className="flex-1 bg-page">
       <View className="flex-1" style={isLandscape && { marginRight: DISC_CLEARANCE + GUTTER }}>
-        <Page title="Record" subtitle="Play, or hold the phone to a speaker">
+        <Page
+          title="Record"
+          subtitle="Play, or hold the phone to a speaker"
+          clearance={hasDisc && !isLandscape ? DISC_CLEARANCE : 0}
+        >
           {!isTaking && (
             <>
               {messages.map((message) => (
@@ -59,9 +63,9 @@ export function RecordScreen(): ReactElement {
                 />
               )}
               {run.id && <AnalysisStatus id={run.id} onRetry={run.retry} />}
-              {hasAnalysis && !run.isWorking && (
+              {hasFailedAnalysis && (
                 <Text variant="detail" tone="faint" className="px-4">
-                  This take is safe in History, where you can also retry it.
+                  This take is safe in History.
                 </Text>
               )}
               {drafts.length > 0 && !run.isWorking && (
@@ -77,7 +81,6 @@ export function RecordScreen(): ReactElement {
             </>
           )}
           {(isTaking || isBare) && <RecordingStage phase={phase} />}
-          {hasDisc && !isLandscape && <View style={{ height: DISC_CLEARANCE }} />}
         </Page>
       </View>
       {hasDisc && (

@@ -1,4 +1,3 @@
-import { MIN_DURATION_SEC } from '@key-and-tempo/contract';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -8,11 +7,11 @@ import { Text } from '@/components/Text';
 import { formatDuration } from '@/features/core/formatDuration';
 
 import { LevelMeter } from './LevelMeter';
-import { describeLength } from './messages';
+import { describeLength, ENOUGH_SEC } from './messages';
 import { useMeter } from './recordingFlow';
 import type { RecordingState } from './recordingMachine';
 import { MAX_TAKE_SEC } from './take';
-import { useIsLandscapePhone } from './useIsLandscapePhone';
+import { useIsLandscapePhone } from '@/components/layout/useIsLandscapePhone';
 
 const STATUS = {
   idle: 'Ready',
@@ -22,7 +21,7 @@ const STATUS = {
   saving: 'Saving…',
 };
 
-const RANGE = `${MIN_DURATION_SEC} seconds to ${MAX_TAKE_SEC / 60} minutes`;
+const RANGE = `Best from ${ENOUGH_SEC} seconds, up to ${MAX_TAKE_SEC / 60} minutes`;
 /** On a shorter screen the card is packed tightly, so that all of it shows above the disc. */
 const ROOMY_HEIGHT = 700;
 

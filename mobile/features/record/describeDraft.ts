@@ -5,8 +5,9 @@ import { audioSize } from '@/features/core/files/audioFiles';
 
 import type { Draft } from './storedDraft';
 
-export function draftTitle({ createdAt }: Draft): string {
-  return format(createdAt, 'PPp');
+/** With seconds, which no two takes share. */
+export function draftTitle({ title, createdAt }: Draft): string {
+  return title ?? format(createdAt, 'PPpp');
 }
 
 export async function draftAsInput(draft: Draft): Promise<AudioInput> {

@@ -14,13 +14,11 @@ export interface Message {
   icon?: IconName;
 }
 
-const NEWS = { hue: 'accent', icon: 'info' } as const;
+/** A shorter take can be analyzed, but its key is often wrong. */
+export const ENOUGH_SEC = 30;
+const LENGTH_ADVICE = `Record at least ${MIN_DURATION_SEC} seconds, and ${ENOUGH_SEC} for the key.`;
 
-export const TOO_SHORT: Message = {
-  title: 'Too short to analyze',
-  detail: `Record at least ${MIN_DURATION_SEC} seconds. Longer is better.`,
-  hue: 'caution',
-};
+const NEWS = { hue: 'accent', icon: 'info' } as const;
 
 export const NO_SPACE: Message = {
   title: 'Not enough space to record',
@@ -73,7 +71,7 @@ export function describeEnding({ reason, result }: Ending): Message | null {
     case 'empty':
       return {
         title: cause ?? 'Too short to keep',
-        detail: `That take lasted under a second. Record at least ${MIN_DURATION_SEC} seconds.`,
+        detail: `That take lasted under a second. ${LENGTH_ADVICE}`,
         hue: 'caution',
       };
     case 'lost':
@@ -86,17 +84,24 @@ export function describeEnding({ reason, result }: Ending): Message | null {
   }
 }
 
-const PLENTY_SEC = 30;
 const LIMIT_WARNING_SEC = 30;
 
 /** How the length so far bears on the analysis. */
 export function describeLength(elapsedSec: number): { label: string; hue: Hue } {
-  if (elapsedSec < MIN_DURATION_SEC) {
-    return { label: `Keep going to ${formatDuration(MIN_DURATION_SEC)}`, hue: 'accent' };
+  if (elapsedSec < ENOUGH_SEC) {
+    return { label: `Keep going to ${formatDuration(ENOUGH_SEC)}`, hue: 'accent' };
   }
-  if (elapsedSec < PLENTY_SEC) return { label: 'Enough to analyze. More is better', hue: 'good' };
   if (elapsedSec < MAX_TAKE_SEC - LIMIT_WARNING_SEC) {
-    return { label: 'Plenty to analyze', hue: 'good' };
+    return { label: 'Enough to analyze', hue: 'good' };
   }
   return { label: `Stops and saves at ${formatDuration(MAX_TAKE_SEC)}`, hue: 'caution' };
+}
+
+/** Null for a take that is long enough. */
+export function describeShortfall(durationSec: number): Message | null {
+  if (durationSec < MIN_DURATION_SEC) {
+    return { title: 'Too short to analyze', detail: LENGTH_ADVICE, hue: 'caution' };
+  }
+  if (durationSec >= ENOUGH_SEC) return null;
+  return { title: 'A short take', detail: `The key is surer from ${ENOUGH_SEC} seconds.`, ...NEWS };
 }

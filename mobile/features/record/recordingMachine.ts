@@ -35,9 +35,7 @@ export const IDLE: RecordingState = { phase: 'idle' };
 export function advance(state: RecordingState, event: RecordingEvent): Step {
   switch (state.phase) {
     case 'idle':
-      if (event.type === 'tap')
-        return { state: { phase: 'asking', isAway: false }, command: 'ask' };
-      return { state: event.type === 'dismiss' ? IDLE : state };
+      return whileIdle(state, event);
     case 'asking':
       return whileAsking(state, event);
     case 'starting':
@@ -46,6 +44,21 @@ export function advance(state: RecordingState, event: RecordingEvent): Step {
     case 'saving':
       if (event.type !== 'stopped') return { state };
       return { state: { phase: 'idle', ending: { reason: state.reason, result: event.result } } };
+  }
+}
+
+function whileIdle(state: RecordingState & { phase: 'idle' }, event: RecordingEvent): Step {
+  switch (event.type) {
+    case 'tap':
+      return { state: { phase: 'asking', isAway: false }, command: 'ask' };
+    case 'dismiss':
+      return { state: IDLE };
+    case 'tab':
+    case 'foreground':
+      // Whatever stood in the way may be gone by now. A permission is watched, so that is known.
+      return { state: state.refusal && state.refusal !== 'denied' ? IDLE : state };
+    default:
+      return { state };
   }
 }
 

@@ -15,6 +15,8 @@ import type { StoredTake } from './storedDraft';
 export const MAX_TAKE_SEC = 600;
 /** A recorder that halts this near the limit has reached it: the last reading is a little old. */
 const LIMIT_MARGIN_SEC = 2;
+/** A recorder's clock runs up to this far ahead of its file. The app's must never promise more. */
+const CLOCK_LEAD_SEC = 0.3;
 
 interface TakeListener {
   onReading: (reading: Reading) => void;
@@ -36,7 +38,7 @@ export function beginTake({ onReading, onEnded }: TakeListener): Take {
   let result: Promise<TakeResult> = Promise.resolve('empty');
 
   function poll(running: Recorder): void {
-    const reading = running.read();
+    const reading = readSurely(running);
     if (reading.state === 'running') onReading(reading);
     else if (reading.state === 'failed') onEnded('failed');
     else onEnded(reading.elapsedSec >= MAX_TAKE_SEC - LIMIT_MARGIN_SEC ? 'limit' : 'interrupted');
@@ -54,11 +56,12 @@ export function beginTake({ onReading, onEnded }: TakeListener): Take {
     async close() {
       if (!recorder) return;
       clearInterval(polling);
-      const clockSec = polling === undefined ? null : recorder.read().elapsedSec;
+      const clockSec = polling === undefined ? null : readSurely(recorder).elapsedSec;
       const isWhole = await recorder.stop();
       if (!stored) return;
       const take = stored;
-      const length = clockSec === null ? Promise.resolve(0) : lengthOf(take, clockSec, isWhole);
+      const isKnown = clockSec === null || (isWhole && recorder.countsSound);
+      const length = isKnown ? Promise.resolve(clockSec ?? 0) : lengthOf(take, clockSec, isWhole);
       // Not awaited, so that whoever wants the microphone next does not wait for the disk.
       result = length.then((seconds) => closeTake(take, seconds));
     },
@@ -70,6 +73,11 @@ export function beginTake({ onReading, onEnded }: TakeListener): Take {
     started: holdMicrophone(user),
     finish: () => releaseMicrophone(user).then(() => result),
   };
+}
+
+function readSurely(recorder: Recorder): Reading {
+  const reading = recorder.read();
+  return { ...reading, elapsedSec: Math.max(0, reading.elapsedSec - CLOCK_LEAD_SEC) };
 }
 
 /** The file's own length comes first, since the clock starts early and stops with the readings. */

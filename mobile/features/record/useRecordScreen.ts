@@ -34,12 +34,19 @@ interface RecordScreenState {
   messages: Message[];
   drafts: Draft[];
   run: AnalysisRun;
-  /** An analysis of a take is under way, or has failed. */
-  hasAnalysis: boolean;
+  hasFailedAnalysis: boolean;
   isOffline: boolean;
   toggleRecording: () => void;
   analyze: (draft: Draft) => void;
   discard: (draft: Draft) => Promise<void>;
+}
+
+/** Only opening the microphone would show that it is free again, so word that it is busy expires. */
+const BUSY_NEWS_MS = 10_000;
+
+function forgetEndings(): void {
+  send({ type: 'dismiss' });
+  useDrafts.setState({ cutOff: null });
 }
 
 export function useRecordScreen(): RecordScreenState {
@@ -68,12 +75,22 @@ export function useRecordScreen(): RecordScreenState {
   );
   useEffect(() => {
     if (refusal === 'denied') return watchForPermission(() => send({ type: 'dismiss' }));
+    if (refusal !== 'busy') return;
+    const timer = setTimeout(() => send({ type: 'dismiss' }), BUSY_NEWS_MS);
+    return () => clearTimeout(timer);
   }, [refusal]);
+  // Takes also go by other ways: erased in Settings, or hidden by another account's sign-in.
+  useEffect(
+    () =>
+      useDrafts.subscribe((now, before) => {
+        if (now.drafts.length < before.drafts.length) forgetEndings();
+      }),
+    [],
+  );
 
   /** Each action starts from a screen without the last one's messages. */
   function clearMessages(): void {
-    send({ type: 'dismiss' });
-    useDrafts.setState({ cutOff: null });
+    forgetEndings();
     setFailure(null);
   }
 
@@ -91,8 +108,8 @@ export function useRecordScreen(): RecordScreenState {
   }
 
   async function discard(draft: Draft): Promise<void> {
-    const take = `${draftTitle(draft)} (${formatDuration(draft.durationSec)})`;
-    const question = `The take from ${take} will be deleted from this device.`;
+    const take = `“${draftTitle(draft)}” (${formatDuration(draft.durationSec)})`;
+    const question = `${take} will be deleted from this device.`;
     if (!(await confirmRemoval('Discard this take?', question, 'Discard'))) return;
     clearMessages();
     await discardDraft(draft.id).catch(() => setFailure(NOT_DISCARDED));
@@ -112,7 +129,7 @@ export function useRecordScreen(): RecordScreenState {
     messages: messages.filter((message) => message !== null),
     drafts,
     run,
-    hasAnalysis: analysis !== undefined && analysis.status !== 'done',
+    hasFailedAnalysis: analysis?.status === 'failed' && !run.isWorking,
     isOffline: useIsOffline(),
     toggleRecording,
     analyze,

@@ -1,7 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act } from '@testing-library/react-native';
+import { act, fireEvent } from '@testing-library/react-native';
+import { shareAsync } from 'expo-sharing';
 
+import { SAVE_FAILED } from '@/features/analyses/analysisActions';
 import { analysisStore } from '@/features/analyses/analysisStore';
+import { draftTitle } from '@/features/record/describeDraft';
 import { useDrafts } from '@/features/record/draftStore';
 
 import { playableSec, recorders } from '../support/fakeAudioRecorder';
@@ -73,7 +76,7 @@ test('a new take never replaces one, and Discard asks before it removes the open
   await recordDraft();
   await recordFor(9);
   await stopRecording();
-  await press(/0:05|0:06/);
+  await press(/^0:0[56]$/);
   await press('Discard');
   await press('Cancel');
   expect(disk.files.size).toBe(2);
@@ -93,9 +96,53 @@ test('Analyze waits for a connection, then hands the take to its analysis', asyn
   await press('Analyze');
   await passTime(1000);
   expect(screen.getByTestId('key')).toHaveTextContent(/A minor/);
-  const title = expect.stringMatching(/^\w{3} \d+, \d{4}, \d+:\d\d [AP]M$/);
+  const title = expect.stringMatching(/^\w{3} \d+, \d{4}, \d+:\d\d:\d\d [AP]M$/);
   expect(rows()).toMatchObject([{ title, sourceType: 'record', localAudioPath: path }]);
   expect([drafts(), await draftKeys(), disk.files.size]).toEqual([[], [], 1]);
+});
+
+test('two takes from one minute have different titles', () => {
+  const titles = ['00', '07'].map((second) =>
+    draftTitle({ id: '', path: '', durationSec: 6, createdAt: `2027-01-05T18:30:${second}.000Z` }),
+  );
+  expect(titles[0]).not.toBe(titles[1]);
+});
+
+async function renameTake(title) {
+  await press('Rename take');
+  fireEvent.changeText(screen.getByLabelText('Title'), title);
+  await press('Save');
+}
+
+test('a take keeps the name that it is given: after a restart, when shared and when analyzed', async () => {
+  await recordDraft();
+  await renameTake(' Bridge in B♭ ');
+  await relaunch(await storage());
+  await press('Share take');
+  expect(decodeURI(jest.mocked(shareAsync).mock.calls[0][0])).toMatch(/\/Bridge in B♭\.m4a$/);
+  await press('Analyze');
+  await passTime(1000);
+  expect(rows()).toMatchObject([{ title: 'Bridge in B♭', status: 'done' }]);
+});
+
+test('a name that cannot be stored stays in its field, with the reason', async () => {
+  await recordDraft();
+  const free = fillStorage();
+  await renameTake('Bridge');
+  free();
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Bridge');
+  expect(screen.getByText(SAVE_FAILED)).toBeOnTheScreen();
+});
+
+test('an analysis that ends while the user is on another tab says so on their return', async () => {
+  await recordDraft();
+  await press('Analyze');
+  await press('Settings', 'tab');
+  await passTime(1000);
+  await press('Record', 'tab');
+  expect(screen.getByText('Analysis finished')).toBeOnTheScreen();
+  await press('Open result');
+  expect(screen.getByTestId('key')).toHaveTextContent(/A minor/);
 });
 
 test('Cancel brings the draft back, and its next analysis has a new id', async () => {

@@ -5,6 +5,8 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { openSettings } from 'expo-linking';
 import { Platform } from 'react-native';
 
+import { useDrafts } from '@/features/record/draftStore';
+
 import { players } from '../support/fakeAudioPlayer';
 import { recorders } from '../support/fakeAudioRecorder';
 import { disk } from '../support/fakeFileSystem';
@@ -31,11 +33,12 @@ beforeEach(async () => {
 
 test('shows the clock and when there is enough, keeps the screen on, then offers the draft', async () => {
   expect(requestRecordingPermissionsAsync).not.toHaveBeenCalled();
-  await recordFor(3.2);
+  await recordFor(3.5);
   expect(screen.getByRole('timer')).toHaveTextContent('0:03');
-  expectText('Keep going to 0:05');
-  await passTime(3000);
-  expectText(/^Enough to analyze/);
+  await passTime(26_500);
+  expectText('Keep going to 0:30');
+  await passTime(700);
+  expectText('Enough to analyze');
   expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
   expect(deactivateKeepAwake).not.toHaveBeenCalled();
 
@@ -43,12 +46,22 @@ test('shows the clock and when there is enough, keeps the screen on, then offers
   expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
   expect(unreleased()).toEqual([]);
   expect(drafts()).toMatchObject([{ path: expect.stringMatching(/^ExpoAudio\/[^/]+\.m4a$/) }]);
-  expect(drafts()[0].durationSec).toBeCloseTo(6.2, 1);
+  expect(drafts()[0].durationSec).toBeCloseTo(30.7, 1);
 
   await press('Play');
   expect(players.at(-1).source.uri).toBe(recorders[0].uri);
   expect(players.at(-1).play).toHaveBeenCalled();
   expect(microphone.allowsRecording).toBe(false);
+});
+
+test.each(['ios', 'android'])('on %s a take is as long as its clock said', async (os) => {
+  Platform.OS = os as typeof Platform.OS;
+  await recordFor(4.5);
+  while (!screen.queryByText('0:05')) await passTime(20);
+  await stopRecording();
+  expect(drafts()[0].durationSec).toBeGreaterThanOrEqual(5);
+  expectText('The key is surer from 30 seconds.');
+  expect(screen.getByRole('button', { name: 'Analyze' })).toBeEnabled();
 });
 
 test.each([
@@ -65,7 +78,7 @@ test.each([
   await stopRecording();
 });
 
-test('a take under 5 s says so and cannot be analysed; a double tap leaves nothing', async () => {
+test('a take under 5 s says so and cannot be analyzed; a double tap leaves nothing', async () => {
   await recordFor(0);
   await stopRecording();
   expectText('Too short to keep');
@@ -93,6 +106,15 @@ test.each([
   expectText('Your take is saved.');
   expect([recorders.length, unreleased()]).toEqual([1, []]);
   expect(drafts()[0].durationSec).toBeCloseTo(7, 0);
+});
+
+test('“Your take is saved” goes when the take is erased elsewhere', async () => {
+  await recordFor(7);
+  await press('Settings', 'tab');
+  await passTime(500);
+  await act(() => useDrafts.getState().discardDraft(drafts()[0].id));
+  await press('Record', 'tab');
+  expect(screen.queryByText('Your take is saved.')).toBeNull();
 });
 
 test('stops and saves at 10:00', async () => {
@@ -147,7 +169,7 @@ test('Android’s permission dialog, which puts the app in the background, stops
   await passTime(2000);
   act(() => setAppState('active'));
   allow();
-  await passTime(1500);
+  await passTime(1600);
   expect(screen.getByRole('timer')).toHaveTextContent('0:01');
   await stopRecording();
 });
@@ -168,6 +190,24 @@ test.each([
   await passTime(1500);
   expectText('Recording');
   await stopRecording();
+});
+
+async function leaveAndReturn() {
+  act(() => setAppState('background'));
+  act(() => setAppState('active'));
+}
+
+test.each([
+  ['a time in another app', leaveAndReturn],
+  ['a time on another tab', () => press('History', 'tab').then(() => press('Record', 'tab'))],
+  ['a wait', () => passTime(10_000)],
+])('after %s the microphone is no longer said to be in use', async (_case, pass) => {
+  microphone.hardware = 'busy';
+  await recordFor(1);
+  microphone.hardware = 'free';
+  await pass();
+  expectText('Ready');
+  expect(unreleased()).toEqual([]);
 });
 
 test('a song that another app plays goes on during and after a take', async () => {

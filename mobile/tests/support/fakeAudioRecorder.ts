@@ -106,7 +106,9 @@ class AudioRecorder {
   private finish() {
     if (!this.isRecording && !this.isPaused) return;
     disk.files.set(this.uri, Math.round(this.currentTime * BYTES_PER_SEC) + 28);
-    if (!this.isBroken) playableSec.set(this.uri, this.currentTime);
+    // Android's clock is the time since `start`, and the sound begins a little later.
+    const lateSec = Platform.OS === 'android' ? 0.2 : 0;
+    if (!this.isBroken) playableSec.set(this.uri, Math.max(0, this.currentTime - lateSec));
     Object.assign(this, { isRecording: false, isPaused: false, earlierSec: 0 });
     this.listeners.forEach((listener) => listener({ isFinished: true, hasError: false }));
   }

@@ -18,6 +18,15 @@ export function salvageAudio(path: string): Promise<Measurement> {
   });
 }
 
+/**
+ * On a starved machine a microphone delivers less sound than time passes, and the file still states
+ * the time that passed. Only Chromium counts what was delivered.
+ */
+function deliveredSec(stream: MediaStream): number {
+  const { stats } = stream.getTracks()[0] as { stats?: { deliveredFramesDuration: number } };
+  return (stats?.deliveredFramesDuration ?? performance.now()) / 1000;
+}
+
 // expo-audio's web recorder cannot turn the voice filters off, and holds the take in memory.
 export function createRecorder(): Recorder {
   const path = `recordings/${newId()}.m4a`;
@@ -27,10 +36,10 @@ export function createRecorder(): Recorder {
   let stream: MediaStream | undefined;
   let media: MediaRecorder | undefined;
   let stored: Promise<void> = Promise.resolve();
-  let limit: ReturnType<typeof setTimeout> | undefined;
   let hasFailed = false;
-  let startedAt = 0;
-  let stoppedAt = Infinity;
+  let startSec = 0;
+  let elapsedSec = 0;
+  let maxSec = Infinity;
 
   /** Resolves when the recorder has stopped and its file is whole. */
   async function storeUntilStopped(recorder: MediaRecorder): Promise<void> {
@@ -43,12 +52,12 @@ export function createRecorder(): Recorder {
       writing.catch(() => (hasFailed = true));
     };
     await new Promise((resolve) => (recorder.onstop = resolve));
-    stoppedAt = performance.now();
     await writing;
     await joinPieces(path);
   }
 
   return {
+    countsSound: true,
     async prepare() {
       stream = await openMediaStream();
       context.createMediaStreamSource(stream).connect(meter);
@@ -61,23 +70,24 @@ export function createRecorder(): Recorder {
     async start(limitSec) {
       const recorder = media!;
       recorder.start(PIECE_MS);
-      startedAt = performance.now();
-      limit = setTimeout(() => recorder.stop(), 1000 * limitSec);
+      startSec = deliveredSec(stream!);
+      maxSec = limitSec;
       const storing = storeUntilStopped(recorder).catch(() => void (hasFailed = true));
       stored = navigator.locks.request(path, () => storing).then(() => undefined);
     },
     read() {
       meter.getFloatTimeDomainData(samples);
       const peak = samples.reduce((most, sample) => Math.max(most, Math.abs(sample)), 0);
+      if (media?.state === 'recording') elapsedSec = deliveredSec(stream!) - startSec;
+      if (elapsedSec >= maxSec) media?.stop();
       const isRunning = media?.state === 'recording' && !stream?.getTracks()[0].muted;
       return {
         state: hasFailed ? 'failed' : isRunning ? 'running' : 'halted',
-        elapsedSec: (Math.min(performance.now(), stoppedAt) - startedAt) / 1000,
+        elapsedSec,
         peakDb: 20 * Math.log10(peak),
       };
     },
     async stop() {
-      clearTimeout(limit);
       media?.stop();
       if (stream) closeMediaStream(stream);
       void context.close();

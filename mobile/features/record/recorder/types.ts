@@ -8,6 +8,8 @@ export interface Reading {
 
 /** Records one take. */
 export interface Recorder {
+  /** Its clock counts the sound that it was given, and is truer than the length its file states. */
+  countsSound?: boolean;
   /** Gives the path of a new file. */
   prepare: () => Promise<string>;
   start: (limitSec: number) => Promise<void>;

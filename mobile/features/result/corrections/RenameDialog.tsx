@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { TitleDialog } from '@/components/TitleDialog';
-import { SAVE_FAILED } from '@/features/analyses/analysisActions';
+import { explainUnsaved } from '@/features/analyses/analysisActions';
 import { analysisStore } from '@/features/analyses/analysisStore';
 
 import type { EditorProps } from './EditorProps';
@@ -11,7 +11,7 @@ export function RenameDialog({ analysis, onClose }: EditorProps): ReactElement {
     <TitleDialog
       title={analysis.title}
       onSave={(title) => analysisStore.edit(analysis.id, { title })}
-      failure={SAVE_FAILED}
+      explainFailure={explainUnsaved}
       onClose={onClose}
     />
   );
