@@ -2,31 +2,47 @@
 export const FRAME_RATE = 11_025;
 /** The span of 2048 samples at 44.1 kHz. 2048 at 48 kHz would be too short for 30 Hz. */
 export const FRAME_LENGTH = 512;
+/** Samples kept from before each frame: a little over one cycle of the mains. */
+export const LEAD = 222;
 const HOP = FRAME_LENGTH / 2;
 const CUTOFF_HZ = 1000;
 
-/** Calls `onFrame` for each frame that the samples complete. The frame is reused afterwards. */
-export type FrameCutter = (samples: Float32Array, onFrame: (frame: Float32Array) => void) => void;
+export interface Frame {
+  /** Without a DC offset. */
+  samples: Float32Array;
+  /** The same samples with their offset, after the `LEAD` that came before them. */
+  withLead: Float32Array;
+}
 
-/** Turns buffers of any length and rate into low-passed frames without a DC offset. */
+/** Calls `onFrame` for each frame that the samples complete. The frame is reused afterwards. */
+export type FrameCutter = (samples: Float32Array, onFrame: (frame: Frame) => void) => void;
+
+export function rmsOf(samples: Float32Array): number {
+  let sum = 0;
+  for (let i = 0; i < samples.length; i++) sum += samples[i] * samples[i];
+  return Math.sqrt(sum / samples.length);
+}
+
+/** Turns buffers of any length and rate into low-passed frames. */
 export function createFrameCutter(sampleRate: number): FrameCutter {
   const step = sampleRate / FRAME_RATE;
   const smoothing = 1 - Math.exp((-2 * Math.PI * CUTOFF_HZ) / sampleRate);
-  const pending = new Float32Array(FRAME_LENGTH);
-  const frame = new Float32Array(FRAME_LENGTH);
-  let filled = 0;
+  const pending = new Float32Array(LEAD + FRAME_LENGTH);
+  const frame = { samples: new Float32Array(FRAME_LENGTH), withLead: pending };
+  let filled = LEAD;
   let untilNext = step;
   let firstPole = 0;
   let secondPole = 0;
 
-  function takeFrame(): Float32Array {
+  function emitFrame(onFrame: (frame: Frame) => void): void {
+    const { samples } = frame;
     let sum = 0;
-    for (let i = 0; i < FRAME_LENGTH; i++) sum += pending[i];
+    for (let i = 0; i < FRAME_LENGTH; i++) sum += pending[LEAD + i];
     const mean = sum / FRAME_LENGTH;
-    for (let i = 0; i < FRAME_LENGTH; i++) frame[i] = pending[i] - mean;
+    for (let i = 0; i < FRAME_LENGTH; i++) samples[i] = pending[LEAD + i] - mean;
+    onFrame(frame);
     pending.copyWithin(0, HOP);
     filled -= HOP;
-    return frame;
   }
 
   return (samples, onFrame) => {
@@ -37,7 +53,7 @@ export function createFrameCutter(sampleRate: number): FrameCutter {
       // An output that falls between two inputs is read off the line between them.
       for (untilNext--; untilNext <= 0; untilNext += step) {
         pending[filled++] = secondPole + untilNext * slope;
-        if (filled === FRAME_LENGTH) onFrame(takeFrame());
+        if (filled === LEAD + FRAME_LENGTH) emitFrame(onFrame);
       }
     }
   };

@@ -12,13 +12,14 @@ const LEAN = { neutral: 0.9, lower: 0.999, higher: 0.75 };
 /** How much clearer a low note must be than its own overtone to count as still sounding. */
 const MIN_CLARITY_GAIN = 0.003;
 
-interface Estimate {
+export interface Estimate {
   hz: number;
+  /** How exactly the frame repeats at that pitch, up to 1. */
   clarity: number;
 }
 
 /** The pitch of one frame, or null. `ringingHz` wins for as long as the frame bears it out. */
-export type PitchFinder = (frame: Float32Array, ringingHz: number | null) => number | null;
+export type PitchFinder = (frame: Float32Array, ringingHz: number | null) => Estimate | null;
 
 export function createPitchFinder(): PitchFinder {
   const detector = PitchDetector.forFloat32Array(FRAME_LENGTH);
@@ -46,6 +47,6 @@ export function createPitchFinder(): PitchFinder {
     const first = estimate(frame, LEAN.neutral);
     const hasMoved = ringingHz !== null && !isSameNote(first.hz, ringingHz);
     const { hz, clarity } = hasMoved ? reconsider(frame, first, ringingHz) : first;
-    return clarity >= MIN_CLARITY && hz >= MIN_HZ && hz <= MAX_HZ ? hz : null;
+    return clarity >= MIN_CLARITY && hz >= MIN_HZ && hz <= MAX_HZ ? { hz, clarity } : null;
   };
 }

@@ -1,6 +1,7 @@
-import { createFrameCutter } from './frameCutter';
+import { createFrameCutter, type Frame, rmsOf } from './frameCutter';
+import { createHumProofFinder } from './hum';
 import { isSameNote } from './notes';
-import { createPitchFinder } from './pitchFinder';
+import { createStringGate } from './stringGate';
 
 /** Low, because iOS adds no gain while measuring. Clarity is what keeps noise out. */
 const MIN_RMS = 0.001;
@@ -9,16 +10,10 @@ const PLUCK_RISE = 1.4;
 // In frames, which come 23 ms apart.
 const MEDIAN_FRAMES = 3;
 const FRAMES_TO_SETTLE = 5;
-const FRAMES_TO_FADE = 12;
+const FRAMES_TO_FADE = { certain: 12, likely: 3 };
 
 /** Takes the next samples, and gives the pitch to show for each frame that they complete. */
 export type PitchTracker = (samples: Float32Array) => (number | null)[];
-
-function rmsOf(frame: Float32Array): number {
-  let sum = 0;
-  for (let i = 0; i < frame.length; i++) sum += frame[i] * frame[i];
-  return Math.sqrt(sum / frame.length);
-}
 
 /** The median, if the estimates agree on a note. */
 function agreedPitch(estimates: number[]): number | null {
@@ -29,15 +24,16 @@ function agreedPitch(estimates: number[]): number | null {
 
 export function createPitchTracker(sampleRate: number): PitchTracker {
   const cutFrames = createFrameCutter(sampleRate);
-  const findPitch = createPitchFinder();
+  const findPitch = createHumProofFinder();
+  const judge = createStringGate();
   let levels = [0, 0, 0];
   let estimates: number[] = [];
   let shownHz: number | null = null;
   let steadyFrames = 0;
-  let missedFrames = 0;
+  let framesLeft = 0;
 
-  function track(frame: Float32Array): number | null {
-    const level = rmsOf(frame);
+  function track(frame: Frame): number | null {
+    const level = rmsOf(frame.samples);
     // The frame just before shares half of this one, so it already holds part of a pluck.
     if (level > PLUCK_RISE * Math.max(levels[0], levels[1])) steadyFrames = 0;
     levels = [...levels.slice(1), level];
@@ -47,11 +43,12 @@ export function createPitchTracker(sampleRate: number): PitchTracker {
     estimates = estimate === null ? [] : [...estimates, estimate].slice(-MEDIAN_FRAMES);
 
     const hz = agreedPitch(estimates);
-    if (hz !== null) {
+    const standing = judge(hz, level);
+    if (hz !== null && standing !== 'other') {
       steadyFrames = shownHz !== null && isSameNote(hz, shownHz) ? steadyFrames + 1 : 0;
-      missedFrames = 0;
+      framesLeft = FRAMES_TO_FADE[standing];
       shownHz = hz;
-    } else if (++missedFrames >= FRAMES_TO_FADE) {
+    } else if (--framesLeft <= 0) {
       shownHz = null;
     }
     return shownHz;
