@@ -33,3 +33,26 @@ export function noise(seconds: number, brightness = 1, seed = 1) {
 }
 
 export const mix = (a: Float32Array, b: Float32Array) => a.map((sample, i) => sample + b[i]);
+
+export const levelDb = (samples: Float32Array) =>
+  10 * Math.log10(samples.reduce((sum, sample) => sum + sample ** 2, 0) / samples.length);
+
+export function atLevel(samples: Float32Array, db: number) {
+  const gain = 10 ** ((db - levelDb(samples)) / 20);
+  return samples.map((sample) => gain * sample);
+}
+
+/** The overtones of three kinds of mains hum. */
+export const HUMS = {
+  supply: [1, 0.5, 0.33, 0.25, 0.2, 0.16],
+  transformer: [1, 0, 0.6, 0, 0.35, 0, 0.2],
+  buzz: [0.3, 1, 0.5, 0.6, 0.3, 0.4, 0.2, 0.2],
+};
+
+/** A string that fades by 9 dB a second, and its overtones faster. */
+export function pluck(hz: number, options: ToneOptions) {
+  const partials = PLUCKED.map(
+    (amplitude, harmonic) => (time: number) => amplitude * Math.exp(-(1 + 0.3 * harmonic) * time),
+  );
+  return tone(hz, { ...options, partials });
+}

@@ -14,8 +14,9 @@ interface Moment {
 
 // Frames come 23 ms apart, and levels are RMS.
 const REMEMBERED_FRAMES = 40;
-/** No syllable holds its pitch this well. The second allows for a faint string in noise. */
+/** No syllable holds its pitch this well. The longer spans allow for a faint string in noise. */
 const STEADY = [
+  { frames: 8, cents: 3 },
   { frames: 12, cents: 10 },
   { frames: 24, cents: 40 },
 ];
@@ -24,10 +25,10 @@ const BREAK_FRAMES = 12;
 /** Louder sounds are not taken for talk, because a hard pluck also starts unsteadily. */
 const TALK = { maxLevel: 0.05, minFrames: 2, waryFrames: 130, outdoneBy: 4 };
 /** Louder sounds are not taken for hum, so that a reference tone can have any pitch. */
-const HUM = { maxLevel: 0.04, fadedTo: 0.8, averagedFrames: 4 };
+const HUM = { maxLevel: 0.04, fadedTo: 0.8, averagedFrames: 8 };
 
-const totalLevel = (moments: Moment[]): number =>
-  moments.reduce((sum, { level }) => sum + level, 0);
+const meanOf = (moments: Moment[], field: keyof Moment): number =>
+  moments.reduce((sum, moment) => sum + moment[field], 0) / moments.length;
 
 function isSteady(sound: Moment[]): boolean {
   return STEADY.some(({ frames, cents }) => {
@@ -39,10 +40,10 @@ function isSteady(sound: Moment[]): boolean {
 
 /** A string that is tuned through the pitch of the mains fades, and hum does not. */
 function isHum(sound: Moment[]): boolean {
-  const { hz, level } = sound[sound.length - 1];
-  if (level >= HUM.maxLevel || !isHumPitch(hz)) return false;
   const [first, last] = [sound.slice(0, HUM.averagedFrames), sound.slice(-HUM.averagedFrames)];
-  return totalLevel(last) > HUM.fadedTo * totalLevel(first);
+  const level = meanOf(last, 'level');
+  const hasFaded = level < HUM.fadedTo * meanOf(first, 'level');
+  return level < HUM.maxLevel && !hasFaded && isHumPitch(meanOf(last, 'hz'));
 }
 
 export function createStringGate(): StringGate {
