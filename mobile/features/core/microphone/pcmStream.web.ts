@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { closeMediaStream, openMediaStream } from './mediaStream.web';
-import { type PcmStream, PREFERRED_SAMPLE_RATE } from './pcmStreamTypes';
+import type { PcmStream } from './pcmStreamTypes';
 
 // Runs on the audio thread, and gathers its 128-sample blocks into fewer messages.
 const WORKLET = `
@@ -23,7 +23,7 @@ function createPcmStream(): PcmStream {
   return {
     async start(onSamples) {
       const source = (media = await openMediaStream());
-      context = new AudioContext({ sampleRate: PREFERRED_SAMPLE_RATE });
+      context = new AudioContext();
       const { sampleRate } = context;
       await context.audioWorklet.addModule(`data:text/javascript,${encodeURIComponent(WORKLET)}`);
       const tap = new AudioWorkletNode(context, 'pcm-tap', { numberOfOutputs: 0 });

@@ -1,5 +1,3 @@
-export const PREFERRED_SAMPLE_RATE = 44_100;
-
 /** Mono samples, at the rate that the device chose. */
 export type SampleListener = (samples: Float32Array, sampleRate: number) => void;
 
