@@ -84,6 +84,43 @@ test('noise reads "Play a string", and nothing moves as readings come and go', a
   }
 });
 
+test('in drop D the low string is matched at 73.4 Hz', async ({ openWithMicrophone }) => {
+  const page = await openTuner(await openWithMicrophone(toneFile(73.4)));
+  await button(page, 'Tuning: Standard').click();
+  await expectAccessible(page);
+  await page.getByRole('radio', { name: 'Drop D' }).click();
+  await string(page, 'D2').click();
+  await expect(string(page, 'D2 string, Matched')).toBeChecked();
+});
+
+test('on its side, a phone shows the whole tuner above the tab bar', async ({
+  openWithMicrophone,
+}) => {
+  const page = await openTuner(await openWithMicrophone(toneFile(112)));
+  await expectShown(page, 'A2', 'Sharp', '112.0 Hz', '+31 cents');
+  await button(page, 'Tuning: Standard').click();
+  await page.getByRole('radio', { name: 'Half step down' }).click();
+  const parts = [
+    page.getByTestId('tuner-cents'),
+    string(page, 'E4'),
+    button(page, 'Tuning: Half step down'),
+  ];
+  for (const size of [
+    { width: 844, height: 390 },
+    { width: 568, height: 320 },
+  ]) {
+    await page.setViewportSize(size);
+    await expect(async () => {
+      const tabs = (await page.getByRole('tablist').boundingBox())!;
+      for (const part of parts) {
+        await expect(part).toBeInViewport({ ratio: 1, timeout: 1000 });
+        const { y, height } = (await part.boundingBox())!;
+        expect(y + height).toBeLessThanOrEqual(tabs.y);
+      }
+    }).toPass({ timeout: 20_000 });
+  }
+});
+
 test('a microphone that was unplugged is opened again', async ({ openWithMicrophone }) => {
   const page = await openTuner(await openWithMicrophone(toneFile(41.2)));
   await page.getByRole('radio', { name: 'Bass' }).click();

@@ -4,18 +4,17 @@ import { useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/Text';
 
 import { StringButton } from './StringButton';
-import { STRINGS, type TunerMode } from './strings';
 import { useTunerStore } from './tunerStore';
 import { useIsLargeText } from './useIsLargeText';
 
 /** Below this, two rows would push the strings under the tab bar. */
 const MIN_HEIGHT_FOR_TWO_ROWS = 780;
 
-export function StringGrid({ mode }: { mode: TunerMode }): ReactElement {
+export function StringGrid(): ReactElement {
+  const strings = useTunerStore(({ tuning }) => tuning.strings);
   const locked = useTunerStore((state) => state.locked);
   const isLargeText = useIsLargeText();
   const compact = useWindowDimensions().height < MIN_HEIGHT_FOR_TWO_ROWS && !isLargeText;
-  const strings = STRINGS[mode];
   const columns = isLargeText ? 2 : strings.length / (compact ? 1 : 2);
   const rows = Array.from({ length: strings.length / columns }, (_, row) =>
     strings.slice(row * columns, (row + 1) * columns),
@@ -26,7 +25,7 @@ export function StringGrid({ mode }: { mode: TunerMode }): ReactElement {
       {rows.map((row, index) => (
         <View key={index} className={`flex-row ${compact ? 'gap-1' : 'gap-2'}`}>
           {row.map((string) => (
-            <StringButton key={string.freqHz} string={string} compact={compact} />
+            <StringButton key={string.midi} string={string} compact={compact} />
           ))}
         </View>
       ))}

@@ -1,7 +1,6 @@
-import { centsBetween, midiToHz, nearestMidi } from './pitch/notes';
-import type { InstrumentString } from './strings';
+import { centsBetween, nearestMidi } from './pitch/notes';
+import { type InstrumentString, stringAt, type Tuning } from './strings';
 
-const NOTE_NAMES = ['C', 'C♯', 'D', 'D♯', 'E', 'F', 'F♯', 'G', 'G♯', 'A', 'A♯', 'B'];
 const WRONG_STRING_CENTS = 600;
 export const IN_TUNE_CENTS = 5;
 
@@ -9,26 +8,30 @@ export type Verdict = 'flat' | 'inTune' | 'sharp' | 'wrongString' | 'none';
 
 export interface Reading {
   freqHz: number;
-  /** The note that sounds, whatever the target is. */
+  /** The note that sounds, whatever the target is. It is spelled as the tuning spells it. */
   note: string;
   octave: number;
+  midi: number;
   /** From the locked string, or else from the nearest note. */
   cents: number;
 }
 
-export function readPitch(freqHz: number, locked: InstrumentString | null): Reading {
+export function readPitch(
+  freqHz: number,
+  tuning: Tuning,
+  locked: InstrumentString | null,
+): Reading {
   const midi = nearestMidi(freqHz);
-  return {
-    freqHz,
-    note: NOTE_NAMES[midi % 12],
-    octave: Math.floor(midi / 12) - 1,
-    cents: centsBetween(freqHz, locked?.freqHz ?? midiToHz(midi)),
-  };
+  const nearest = tuning.strings.find((string) => string.midi === midi) ?? stringAt(midi);
+  return { ...nearest, freqHz, cents: centsBetween(freqHz, (locked ?? nearest).freqHz) };
 }
+
+/** The verdict is judged on the same whole number that is shown. */
+const wholeDistance = (cents: number): number => Math.round(Math.abs(cents));
 
 export function verdictOf(reading: Reading | null): Verdict {
   if (!reading) return 'none';
-  const distance = Math.abs(reading.cents);
+  const distance = wholeDistance(reading.cents);
   if (distance <= IN_TUNE_CENTS) return 'inTune';
   if (distance > WRONG_STRING_CENTS) return 'wrongString';
   return reading.cents < 0 ? 'flat' : 'sharp';
@@ -40,12 +43,11 @@ export function verdictOfString(
   locked: InstrumentString | null,
   reading: Reading | null,
 ): Verdict {
-  const sounds = reading?.note === string.note && reading.octave === string.octave;
-  return (locked ? locked === string : sounds) ? verdictOf(reading) : 'none';
+  return (locked ?? reading)?.midi === string.midi ? verdictOf(reading) : 'none';
 }
 
 export function formatCents(cents: number): string {
-  const distance = Math.round(Math.abs(cents));
+  const distance = wholeDistance(cents);
   const sign = distance === 0 ? '' : cents < 0 ? '−' : '+';
   return `${sign}${distance} ${distance === 1 ? 'cent' : 'cents'}`;
 }

@@ -1,10 +1,11 @@
 import { create } from 'zustand';
 
 import { type Reading, readPitch } from './reading';
-import type { InstrumentString, TunerMode } from './strings';
+import { type InstrumentString, type TunerMode, type Tuning, TUNINGS } from './strings';
 
 export interface TunerState {
   mode: TunerMode;
+  tuning: Tuning;
   locked: InstrumentString | null;
   /** Changes many times a second, so views select only the text or verdict that they show. */
   reading: Reading | null;
@@ -12,29 +13,37 @@ export interface TunerState {
 
 export const useTunerStore = create<TunerState>(() => ({
   mode: 'guitar',
+  tuning: TUNINGS.guitar[0],
   locked: null,
   reading: null,
 }));
 
 export function showPitch(freqHz: number | null): void {
-  useTunerStore.setState(({ locked }) => ({
-    reading: freqHz === null ? null : readPitch(freqHz, locked),
+  useTunerStore.setState(({ tuning, locked }) => ({
+    reading: freqHz === null ? null : readPitch(freqHz, tuning, locked),
   }));
 }
 
-function lock(locked: InstrumentString | null): void {
+function aimAt(tuning: Tuning, locked: InstrumentString | null): void {
   useTunerStore.setState(({ reading }) => ({
+    tuning,
     locked,
-    reading: reading && readPitch(reading.freqHz, locked),
+    reading: reading && readPitch(reading.freqHz, tuning, locked),
   }));
 }
 
 export function toggleLock(string: InstrumentString): void {
-  lock(useTunerStore.getState().locked === string ? null : string);
+  const { tuning, locked } = useTunerStore.getState();
+  aimAt(tuning, locked === string ? null : string);
 }
 
+export function chooseTuning(tuning: Tuning): void {
+  if (tuning !== useTunerStore.getState().tuning) aimAt(tuning, null);
+}
+
+/** The tuning stays if the other instrument has it too. */
 export function chooseMode(mode: TunerMode): void {
-  if (mode === useTunerStore.getState().mode) return;
-  lock(null);
+  const { name } = useTunerStore.getState().tuning;
+  chooseTuning(TUNINGS[mode].find((tuning) => tuning.name === name) ?? TUNINGS[mode][0]);
   useTunerStore.setState({ mode });
 }

@@ -12,19 +12,14 @@ import { type MicrophoneProblem, problemOf } from '@/features/core/microphone/pr
 import { useScreenAwake } from '@/features/core/useScreenAwake';
 
 import { startListening } from './listening';
-import type { TunerMode } from './strings';
-import { chooseMode, useTunerStore } from './tunerStore';
 
 interface TunerScreenModel {
-  mode: TunerMode;
   problem: MicrophoneProblem | null;
-  chooseMode: (mode: TunerMode) => void;
   retry: () => void;
   openSettings: () => void;
 }
 
 export function useTunerScreen(): TunerScreenModel {
-  const mode = useTunerStore((state) => state.mode);
   const stream = usePcmStream();
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
@@ -56,5 +51,5 @@ export function useTunerScreen(): TunerScreenModel {
   }, [shouldListen, stream]);
   useScreenAwake(shouldListen && problem === null);
 
-  return { mode, problem, chooseMode, retry, openSettings: openMicrophoneSettings };
+  return { problem, retry, openSettings: openMicrophoneSettings };
 }

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { centsBetween, nearestMidi } from '@/features/tuner/pitch/notes';
 import { createPitchTracker } from '@/features/tuner/pitch/pitchTracker';
-import { STRINGS } from '@/features/tuner/strings';
+import { TUNINGS } from '@/features/tuner/strings';
 
 import { mix, noise, PLUCKED, tone } from './signals';
 
@@ -19,7 +19,11 @@ function expectWithin(cents, pitches, hz) {
 }
 
 describe.each([44_100, 48_000])('at %d Hz', (sampleRate) => {
-  const strings = [...STRINGS.guitar, ...STRINGS.bass];
+  const strings = [
+    ...TUNINGS.guitar[0].strings,
+    ...TUNINGS.bass[0].strings,
+    TUNINGS.bass[1].strings[0],
+  ];
 
   it.each(strings)('reads $note$octave within 1 cent, pure or plucked', ({ freqHz }) => {
     for (const partials of [[0.3], PLUCKED]) {

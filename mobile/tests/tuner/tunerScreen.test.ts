@@ -5,7 +5,8 @@ import { AppState } from 'react-native';
 import { useIsForeground } from '@/features/core/foreground';
 import { useTunerStore } from '@/features/tuner/tunerStore';
 
-import { audioStream, deliverSamples, useAudioStream } from '../support/fakeAudioStream';
+import { recorders } from '../support/fakeAudioRecorder';
+import { audioStream, crash, deliverSamples, useAudioStream } from '../support/fakeAudioStream';
 import { microphone, requestRecordingPermissionsAsync } from '../support/fakeMicrophone';
 import { passTime, press, renderApp, screen } from '../support/renderApp';
 import { noise, tone } from './signals';
@@ -23,6 +24,11 @@ function expectShown(shown) {
   for (const [part, text] of Object.entries(shown)) {
     expect(screen.getByTestId(`tuner-${part}`)).toHaveTextContent(text);
   }
+}
+
+async function chooseTuning(name) {
+  await press(/^Tuning/);
+  await press(name, 'radio');
 }
 
 async function setForeground(isForeground) {
@@ -72,6 +78,28 @@ describe('readings', () => {
     expectShown({ note: 'E1', verdict: 'In tune' });
   });
 
+  it('aims at the strings of the chosen tuning', async () => {
+    await press(/^E2/, 'checkbox');
+    await chooseTuning(/^Drop D/);
+    expect(screen.getAllByRole('checkbox', { checked: false })).toHaveLength(6);
+    await press(/^D2/, 'checkbox');
+    hear(tone(82.41));
+    expect(string('D2 string, Tune down')).toBeChecked();
+    hear(tone(73.42));
+    expect(string('D2 string, Matched')).toBeChecked();
+  });
+
+  it('keeps a tuning that the bass has too, and otherwise goes back to standard', async () => {
+    await chooseTuning(/^Half step down/);
+    await press('Bass', 'radio');
+    hear(tone(38.89));
+    expectShown({ note: 'E♭1', verdict: 'In tune' });
+    await press('Guitar', 'radio');
+    await chooseTuning(/^Open G/);
+    await press('Bass', 'radio');
+    expect(screen.getByRole('button', { name: 'Tuning: Standard' })).toBeOnTheScreen();
+  });
+
   it('does not render the screen again for a reading', () => {
     const renders = useAudioStream.mock.calls.length;
     hear(tone(112));
@@ -102,6 +130,17 @@ describe('the microphone', () => {
     await press('Analyze', 'tab');
     await passTime(5000);
     expectListening(false);
+  });
+
+  it('never gives iOS a format to crash on, and says when there is no input', async () => {
+    microphone.hardware = 'missing';
+    await renderApp('/tuner');
+    expect(screen.getByText('No microphone found')).toBeOnTheScreen();
+    microphone.hardware = 'free';
+    await press('Try again');
+    expect(audioStream.isStreaming).toBe(true);
+    expect(crash).not.toHaveBeenCalled();
+    expect(recorders.filter(({ isReleased }) => !isReleased)).toEqual([]);
   });
 
   it('stays off if the tab was left while the permission dialog was up', async () => {

@@ -17,16 +17,29 @@ import { Scale } from './Scale';
 const TALL_WINDOW = 760;
 const FIGURE = { variant: 'row', tone: 'secondary', tabular: true, numberOfLines: 1 } as const;
 
+/** In a low window, what the bars and the meter's lines take. The gauge has the rest. */
+const HEIGHT_BESIDE_GAUGE = 255;
+const GAUGE_SHAPE = BOX.width / BOX.height;
+const GAUGE_WIDTH = { least: 180, most: 480 };
+
+interface MeterProps {
+  /** For a phone on its side. */
+  isLow?: boolean;
+}
+
 /** Every line keeps its place without a reading, and each part renders only when its text changes. */
-export function Meter(): ReactElement {
-  const limit = useIsLargeText() ? '' : 'max-h-[460px]';
+export function Meter({ isLow = false }: MeterProps): ReactElement {
+  const { height } = useWindowDimensions();
+  const growth = useIsLargeText() ? '' : 'max-h-[460px] grow';
+  const fittingWidth = Math.max(GAUGE_WIDTH.least, (height - HEIGHT_BESIDE_GAUGE) * GAUGE_SHAPE);
+  const spacing = isLow ? 'gap-1 px-2 py-1.5' : 'gap-1.5 p-4';
   return (
-    <Card className={`grow items-center justify-evenly gap-1.5 ${limit}`}>
+    <Card flush className={`items-center justify-evenly ${spacing} ${growth}`}>
       <View className="w-full items-center">
         <View
           aria-hidden
-          className="-mb-7 w-full max-w-[480px] overflow-hidden"
-          style={{ aspectRatio: BOX.width / BOX.height }}
+          className="-mb-7 w-full overflow-hidden"
+          style={{ aspectRatio: GAUGE_SHAPE, maxWidth: isLow ? fittingWidth : GAUGE_WIDTH.most }}
         >
           <Scale />
           <Needle />
