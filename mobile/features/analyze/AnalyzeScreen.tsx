@@ -28,11 +28,7 @@ export function AnalyzeScreen(): ReactElement {
       <Page {...TITLES}>
         <News {...screen} />
         {!screen.run.isWorking && <Picker {...screen} />}
-        <Text variant="detail" tone="faint" className="px-4">
-          {screen.isSignedIn
-            ? 'Your audio is kept in your account, so your other devices can play it.'
-            : 'The server erases your audio as soon as it is analyzed.'}
-        </Text>
+        <Privacy {...screen} />
       </Page>
     );
   }
@@ -43,6 +39,11 @@ export function AnalyzeScreen(): ReactElement {
       renderItem={({ item, index }) => (
         <BatchRow file={item} isFirst={index === 0} isLast={index === files.length - 1} />
       )}
+      ListFooterComponent={
+        <View className="w-full max-w-[640px] self-center pt-3">
+          <Privacy {...screen} />
+        </View>
+      }
       header={
         <>
           <PageTitle {...TITLES} />
@@ -71,6 +72,16 @@ function News({ isOffline, refusal, run }: AnalyzeScreenState): ReactElement {
   );
 }
 
+function Privacy({ isSignedIn }: AnalyzeScreenState): ReactElement {
+  return (
+    <Text variant="detail" tone="faint" className="px-4">
+      {isSignedIn
+        ? 'Your audio is kept in your account, so your other devices can play it.'
+        : 'The server erases your audio as soon as it is analyzed.'}
+    </Text>
+  );
+}
+
 function Picker({ isOffline, refusal, run, chooseFiles }: AnalyzeScreenState): ReactElement {
   // It shrinks under a message, so that its button stays in view on a small phone.
   const hasNews = isOffline || refusal !== null || run.id !== null;
@@ -83,10 +94,10 @@ function Picker({ isOffline, refusal, run, chooseFiles }: AnalyzeScreenState): R
           </View>
         )}
         <Text variant="lead" className="text-center">
-          One song, or {MAX_FILES} loops at once
+          Songs, samples or loops
         </Text>
         <Text tone="faint" className="text-center">
-          {`${ACCEPTED_FORMATS},\n${ACCEPTED_SIZE} each`}
+          {`${ACCEPTED_FORMATS},\n${ACCEPTED_SIZE}.\nOne file, or up to ${MAX_FILES} at a time.`}
         </Text>
       </View>
       <Button label="Choose file" disabled={isOffline} onPress={chooseFiles} />
@@ -110,7 +121,7 @@ function BatchSummary({ batch, run, isOffline, chooseFiles }: AnalyzeScreenState
         </Text>
       </View>
       {isRunning && <ProgressBar label="All files" fraction={(total - working) / total} />}
-      {isRunning && <PauseNote />}
+      {isRunning && <PauseNote otherwise="Keep the app open while it runs." />}
       <View className="flex-row flex-wrap gap-2">
         <Button
           kind={isRunning ? 'tinted' : 'filled'}

@@ -37,16 +37,16 @@ export function ProgressBar({
 }
 
 const PAUSE_REASONS: Record<Pause['reason'], string> = {
-  rate_limited: 'The server takes only so many files a minute.',
+  rate_limited: 'Upload limit reached.',
   connection: 'Can’t reach the server.',
   busy: 'The server is busy.',
 };
 
-/** Why nothing is moving, and for how long. Nothing while the queue runs. */
-export function PauseNote(): ReactElement | null {
+/** Why nothing is moving, and for how long. `otherwise` holds its place, so that nothing jumps. */
+export function PauseNote({ otherwise }: { otherwise?: string }): ReactElement | null {
   const pause = useQueuePause();
   const isOffline = useIsOffline();
-  if (!pause) return null;
+  if (!pause) return otherwise ? <Text tone="faint">{otherwise}</Text> : null;
   if (isOffline) return <Text tone="secondary">Paused until you are back online.</Text>;
   return <Countdown key={pause.until} {...pause} />;
 }
@@ -59,7 +59,7 @@ function Countdown({ reason, until }: Pause): ReactElement {
   }, []);
   return (
     <Text tabular tone="secondary">
-      {PAUSE_REASONS[reason]} Going on in {formatDuration(Math.ceil((until - now) / 1000))}.
+      {PAUSE_REASONS[reason]} Resumes in {formatDuration(Math.ceil((until - now) / 1000))}.
     </Text>
   );
 }

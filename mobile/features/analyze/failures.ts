@@ -44,6 +44,7 @@ const FAILURES: Partial<Record<string, Failure>> = {
     detail: 'Nothing got through for 60 seconds. Check your connection and try again.',
   },
   busy: { headline: 'The server is busy', detail: 'Try again in a few seconds.' },
+  // The queue waits out the limit. Only a row stored by an earlier version has this code.
   rate_limited: { headline: 'Too many uploads', detail: 'Wait a minute, then try again.' },
   storage_full: { headline: 'The server is out of space', detail: 'Try again later.' },
   decode_error: {
