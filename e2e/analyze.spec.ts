@@ -84,7 +84,7 @@ test('acceptance 04: an AIFF is an unsupported format', async ({ page }) => {
 });
 
 for (const name of ['-Café #1 夜.WAV', 'Loop.flac', 'Loop.ogg', 'Loop.m4a']) {
-  test(`${name} is analysed, and still plays after a restart`, async ({ page }) => {
+  test(`${name} is analyzed, and still plays after a restart`, async ({ page }) => {
     await page.goto('/');
     await analyzeSong(page, name);
     await page.reload();

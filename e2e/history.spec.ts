@@ -111,3 +111,36 @@ test('a long History draws only the rows in view, and keeps its place under Resu
   await button(page, 'Back').click();
   await expect(historyRows(page).filter({ hasText: 'Renamed' })).toBeInViewport();
 });
+
+test('search finds by title, key and tempo, and leads on to the matches', async ({ page }) => {
+  const song = (title: string, keyTonic: number, keyMode: 'major' | 'minor', bpm: number) =>
+    deviceRecord({ title, keyTonic, keyMode, bpm, localAudioPath: null });
+  await storeAnalyses(page, [
+    song('Café Nuit', 9, 'minor', 120),
+    song('Dream', 10, 'major', 123),
+    song('Slow burn', 4, 'minor', 61),
+  ]);
+  await page.goto('/history');
+  const field = page.getByRole('searchbox');
+  for (const [query, ...titles] of [
+    ['Bb', 'Dream'],
+    ['118-124', 'Café Nuit', 'Dream'],
+    ['9a', 'Slow burn'],
+    ['polka'],
+    ...['CAFE', 'Am', 'a minor', '8A', '120'].map((query) => [query, 'Café Nuit']),
+  ]) {
+    await field.clear();
+    await page.keyboard.type(query);
+    await expect(historyRows(page)).toHaveCount(titles.length);
+    for (const title of titles) await expect(historyRows(page).getByText(title)).toBeVisible();
+  }
+  await expectAccessible(page);
+
+  await historyRows(page).click();
+  await button(page, /Find matches/).click();
+  await expect(historyRows(page).filter({ visible: true })).toHaveText([/Slow burn.*Half time/]);
+  await expectAccessible(page);
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
+  await expect(field).toHaveValue('120');
+});

@@ -129,6 +129,17 @@ describe('on Android', () => {
   });
 });
 
+test('Cancel on Result goes back to History', async () => {
+  standInServer.script = ['silent'];
+  await choose();
+  await press('History', 'tab');
+  await press(/Blue Train/);
+  await press('Cancel');
+  expect(screen).toHavePathname('/history');
+  expect(screen.queryByText('This analysis is not here')).toBeNull();
+  expect(rows()).toEqual([]);
+});
+
 test('an upload that keeps moving outlasts the 60 s timeout', async () => {
   standInServer.tenthMs = 50_000;
   await choose();
