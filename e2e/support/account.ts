@@ -7,14 +7,14 @@ import { button, openTab, storeAnalyses } from './app';
 export const historyRows = (page: Page) => page.getByTestId('history-row');
 
 /** From any tab to Settings, signed in by the code that the server printed. */
-export async function signIn(page: Page, server: ServerProcess, email: string) {
+export async function signIn(page: Page, server: ServerProcess, email: string, row = 'Sign in') {
   await openTab(page, 'Settings');
-  await button(page, 'Sign in').click();
+  await button(page, row).click();
   await page.getByLabel('E-mail address').fill(email);
   await button(page, 'Send code').click();
   await page.getByLabel('Code', { exact: true }).fill(await server.signInCode(email));
   await button(page, 'Sign in').click();
-  await expect(button(page, 'Sign out')).toBeVisible();
+  await expect(button(page, 'Delete account')).toBeVisible();
 }
 
 /** On Result. */

@@ -48,10 +48,27 @@ const ROW_UPGRADES: Upgrades = {
   },
 };
 
-export const encodeRow: (row: Row) => string = encodeValue;
+/** The fields that the schema would fill in with the same value. */
+const DEFAULTS: Partial<Record<string, unknown>> = Object.fromEntries(
+  Object.entries(localAnalysisSchema.shape).flatMap(([field, schema]) =>
+    schema instanceof z.ZodDefault ? [[field, schema.parse(undefined)]] : [],
+  ),
+);
+
+function without(usual: Partial<Record<string, unknown>>, values: object): object {
+  return Object.fromEntries(Object.entries(values).filter(([key, value]) => value !== usual[key]));
+}
+
+/** What goes without saying is left out, since every row is read at start-up. */
+export function encodeRow(row: Row): string {
+  if (!isAnalysis(row)) return encodeValue(row);
+  return encodeValue({ ...without(DEFAULTS, row), editedAt: without(UNEDITED, editTimes(row)) });
+}
 
 export function decodeRow(text: string | null): Row | null {
-  return decodeValue(text, rowSchema, ROW_UPGRADES);
+  const row = decodeValue(text, rowSchema, ROW_UPGRADES);
+  if (row && isAnalysis(row)) row.editedAt = { ...UNEDITED, ...row.editedAt };
+  return row;
 }
 
 const cursorSchema = z.object({
