@@ -14,7 +14,8 @@ import { loadSettings, useSettings } from '@/features/settings/settingsStore';
 import { disk } from '../support/fakeFileSystem';
 import { keychain } from '../support/fakeSecureStore';
 import { renderApp } from '../support/renderApp';
-import { sampleAnalysis, withTimeline } from '../support/sampleAnalysis';
+import { sampleAnalysis } from '../support/sampleAnalysis';
+import { withTimeline } from '../support/withTimeline';
 import { accountServer } from '../sync/accountServer';
 // What each release stores. Never edit them: a new format adds a sample beside them.
 import firstFormat from './deviceStore.v1.json';

@@ -9,7 +9,8 @@ import { syncEngine } from '@/features/sync/syncEngine';
 
 import { disk } from '../support/fakeFileSystem';
 import { passTime } from '../support/renderApp';
-import { SAMPLE_TIMELINE, sampleAnalysis, withTimeline } from '../support/sampleAnalysis';
+import { SAMPLE_TIMELINE, sampleAnalysis } from '../support/sampleAnalysis';
+import { withTimeline } from '../support/withTimeline';
 import { accountServer } from '../sync/accountServer';
 import { testDevice } from '../sync/testDevice';
 

@@ -6,7 +6,8 @@ import { shareTake } from '@/features/export/share';
 import { disk } from '../support/fakeFileSystem';
 import { setConnected } from '../support/fakeNetwork';
 import { press, renderApp, screen } from '../support/renderApp';
-import { sampleAnalysis, withTimeline } from '../support/sampleAnalysis';
+import { sampleAnalysis } from '../support/sampleAnalysis';
+import { withTimeline } from '../support/withTimeline';
 import { storeSession } from '../sync/accountServer';
 import { writtenTimeline } from '../theory/writtenTimeline';
 

@@ -5,7 +5,8 @@ import { analysisStore } from '@/features/analyses/analysisStore';
 
 import { disk } from '../support/fakeFileSystem';
 import { renderApp, screen } from '../support/renderApp';
-import { sampleAnalysis, withTimeline } from '../support/sampleAnalysis';
+import { sampleAnalysis } from '../support/sampleAnalysis';
+import { withTimeline } from '../support/withTimeline';
 
 export const NO_KEY = { keyTonic: null, keyMode: null, keyConfidence: null, runnerUpKey: null };
 

@@ -1,8 +1,6 @@
 import { ANALYZER_VERSION, editTimes, type Timeline } from '@key-and-tempo/contract';
 
 import type { LocalAnalysis } from '@/features/analyses/localAnalysis';
-import { writeTextFile } from '@/features/core/files/textFiles';
-import { encodeValue } from '@/features/core/storedValue';
 
 let count = 0;
 
@@ -57,10 +55,3 @@ export const SAMPLE_TIMELINE: Timeline = {
   keys: [{ startSec: 0, endSec: 2, tonic: 9, mode: 'minor' }],
   waveform: [0.2, 1],
 };
-
-/** Puts the timeline on the fake disk, and gives the row that names it. */
-export function withTimeline(row: LocalAnalysis, timeline = SAMPLE_TIMELINE): LocalAnalysis {
-  const localTimelinePath = `timelines/${row.id}.${row.analyzerVersion}.json`;
-  void writeTextFile(localTimelinePath, encodeValue(timeline));
-  return { ...row, localTimelinePath };
-}
