@@ -51,7 +51,8 @@ export function layoutFaults(root: Locator) {
       if (scrolls && element.scrollWidth > element.clientWidth) faults.push('scrolls sideways');
       if (!element.matches('button, [role=radio], [role=slider]')) continue;
       // Twelve segments of a ring cannot each be 44 points wide on the narrowest phones.
-      if (innerWidth < 360 && element.closest('[aria-label="Circle of fifths"]')) continue;
+      const circle = element.closest<HTMLElement>('[aria-label="Circle of fifths"]');
+      if (circle && circle.offsetWidth < 310) continue;
       if (Math.min(element.offsetWidth, element.offsetHeight) < 44) {
         faults.push(`"${element.ariaLabel ?? element.textContent}" is too small to tap`);
       }

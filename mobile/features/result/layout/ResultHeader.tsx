@@ -31,6 +31,9 @@ const FOLDS_AT = 0.4;
 const ROOM_FOR_BOTH = 600;
 /** Like a navigation bar's title, the line grows with the text size only while it fits the bar. */
 const LARGEST_TEXT = 1.25;
+/** The gutters, Back and the chevron, in points; and "G♯ minor · 120.0 BPM", in letter heights. */
+const BESIDE_LINE = 112;
+const LONGEST_LINE = 12.8;
 
 export function ResultHeader({ analysis, scroll, children }: ResultHeaderProps): ReactElement {
   const isFolded = useStore(
@@ -80,7 +83,10 @@ function FoldedSummary(props: { analysis: LocalAnalysis; onPress: () => void }):
           variant="lead"
           numberOfLines={1}
           allowFontScaling={false}
-          style={{ fontSize: Math.min(17 * scale, (width - 112) / 11.5), lineHeight: 20 * scale }}
+          style={{
+            fontSize: Math.min(17 * scale, (width - BESIDE_LINE) / LONGEST_LINE),
+            lineHeight: 20 * scale,
+          }}
         >
           {line}
         </Text>

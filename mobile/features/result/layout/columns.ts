@@ -7,7 +7,7 @@ import type { PageEdges } from './PanelPage';
 
 const TWO_COLUMNS_FROM = 560;
 const WIDEST_PAGE = 1400;
-const SIDE_COLUMN = { share: 0.42, least: 296, most: 460 };
+const SIDE_COLUMN = { share: 0.42, least: 294, most: 460 };
 
 export interface Columns {
   /** The width of the summary's own column, or null when it stands above the panel. */

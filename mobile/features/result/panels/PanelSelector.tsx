@@ -20,12 +20,13 @@ const PANELS: { name: PanelName; label: string }[] = [
   { name: 'capo', label: 'Capo' },
 ];
 
-/** "Chords" and its margins, in letter heights. */
-const WIDEST_LABEL = 4.2;
+/** The four names together in letter heights, and the margins around them in points. */
+const NAMES_WIDTH = 13;
+const MARGINS = 88;
 
 /** It never wraps: as in a tab bar, the names grow with the text size only while they fit. */
 export function PanelSelector({ value, width, onChange }: PanelSelectorProps): ReactElement {
-  const fontSize = Math.min(15 * useTextScale(), width / PANELS.length / WIDEST_LABEL, 26);
+  const fontSize = Math.min(15 * useTextScale(), (width - MARGINS) / NAMES_WIDTH, 26);
   return (
     <View role="radiogroup" aria-label="Panel" className="flex-row">
       {PANELS.map(({ name, label }) => (
@@ -34,7 +35,7 @@ export function PanelSelector({ value, width, onChange }: PanelSelectorProps): R
           repeats
           role="radio"
           aria-checked={name === value}
-          className="flex-1 p-1"
+          className="grow p-1"
           onPress={() => onChange(name)}
         >
           <View

@@ -12,6 +12,7 @@ import { usePlayback, usePlaybackControls } from '@/features/player/PlaybackProv
 import { clampTranspose, fittingCapo, nearestShift, transposeKey } from '@/features/theory/capo';
 import { chordInKey, tonicChord } from '@/features/theory/chords';
 import { keyName, spoken } from '@/features/theory/keys';
+import { useTextScale } from '@/theme/useTextScale';
 
 import { ActionRow } from '../../ActionRow';
 
@@ -20,6 +21,9 @@ interface TransposerProps {
   musicKey: Key;
 }
 
+/** The width of "major" or "semitones" at normal text size. */
+const LONGEST_WORD = 84;
+
 function describeShift(semitones: number): string {
   const size = Math.abs(semitones);
   return `${semitones < 0 ? '−' : '+'}${size} ${size === 1 ? 'semitone' : 'semitones'}`;
@@ -27,6 +31,7 @@ function describeShift(semitones: number): string {
 
 export function Transposer({ analysis, musicKey }: TransposerProps): ReactElement {
   const semitones = analysis.transposeSemitones;
+  const textScale = useTextScale();
   const result = transposeKey(musicKey, semitones);
 
   // From the stored value, so that taps made before a save lands all count.
@@ -42,8 +47,8 @@ export function Transposer({ analysis, musicKey }: TransposerProps): ReactElemen
 
   return (
     <Card flush>
-      {/* The buttons hang from the top, so no length of key name moves them. */}
-      <View className="flex-row items-start gap-2 px-4 py-3">
+      {/* The buttons hang from the top, beside the name or over it, so no name moves them. */}
+      <View className="flex-row flex-wrap-reverse items-end justify-end gap-2 px-4 py-3">
         <View
           accessible
           role="group"
@@ -51,28 +56,31 @@ export function Transposer({ analysis, musicKey }: TransposerProps): ReactElemen
           aria-live="polite"
           aria-label={`${spoken(keyName(result))}, ${describeShift(semitones)}`}
           className="flex-1"
+          style={{ minWidth: LONGEST_WORD * textScale }}
         >
           <Text variant="heading">{keyName(result)}</Text>
           <Text tabular variant="section" tone={semitones === 0 ? 'faint' : 'gold'}>
             {describeShift(semitones)}
           </Text>
         </View>
-        <IconButton
-          repeats
-          icon="subtract"
-          color="accent"
-          label="Down a semitone"
-          disabled={semitones <= -MAX_TRANSPOSE}
-          onPress={() => shift(-1)}
-        />
-        <IconButton
-          repeats
-          icon="add"
-          color="accent"
-          label="Up a semitone"
-          disabled={semitones >= MAX_TRANSPOSE}
-          onPress={() => shift(1)}
-        />
+        <View className="flex-row gap-2">
+          <IconButton
+            repeats
+            icon="subtract"
+            color="accent"
+            label="Down a semitone"
+            disabled={semitones <= -MAX_TRANSPOSE}
+            onPress={() => shift(-1)}
+          />
+          <IconButton
+            repeats
+            icon="add"
+            color="accent"
+            label="Up a semitone"
+            disabled={semitones >= MAX_TRANSPOSE}
+            onPress={() => shift(1)}
+          />
+        </View>
       </View>
       <HearIt analysis={analysis} musicKey={musicKey} />
     </Card>

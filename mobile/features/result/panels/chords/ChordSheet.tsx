@@ -37,7 +37,7 @@ function soundingChord({ chords, index, shapeKey, capoFret }: ChordChoice): Chor
 
 function subtitleOf(choice: ChordChoice): string | undefined {
   const { chords, index, shapeKey, capoFret } = choice;
-  if (capoFret > 0) return `With capo ${capoFret} it sounds as ${soundingChord(choice).name}`;
+  if (capoFret > 0) return `Sounds as ${soundingChord(choice).symbol} with capo ${capoFret}`;
   if (!shapeKey) return undefined;
   const degree = chords[index].place?.degree;
   return degree ? `Chord ${degree} of ${keyName(shapeKey)}` : `In ${keyName(shapeKey)}`;

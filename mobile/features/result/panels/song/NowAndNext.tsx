@@ -99,6 +99,7 @@ function ChordTile({ isNow, change, width, height, scale, onOpen }: ChordTilePro
   const label = isNow ? 'Now' : 'Next';
   const diagramSize = Math.min(height - 2 * PADDING, 0.47 * width);
   const textWidth = width - diagramSize - 2 * PADDING - 6;
+  const captionSize = Math.min(13 * scale, textWidth / 2.8);
   const size = Math.min((isNow ? 0.56 : 0.36) * height, textWidth / symbolWidth(chord));
   return (
     <Touchable
@@ -113,7 +114,7 @@ function ChordTile({ isNow, change, width, height, scale, onOpen }: ChordTilePro
           variant="section"
           tone={isNow ? 'accent' : 'faint'}
           allowFontScaling={false}
-          style={{ fontSize: 13 * scale, lineHeight: 16 * scale }}
+          style={{ fontSize: captionSize, lineHeight: 1.2 * captionSize }}
         >
           {label}
         </Text>

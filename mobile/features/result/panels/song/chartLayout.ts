@@ -6,7 +6,7 @@ import { symbolWidth } from '../chords/chordType';
 
 export const BAR_GAP = 4;
 export const BAR_PADDING = 6;
-export const CHORD_GAP = 4;
+export const CHORD_GAP = 5;
 
 // At normal text size.
 export const LABEL_HEIGHT = 14;

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { usePlayback, usePlaybackControls } from '@/features/player/PlaybackProvider';
+import { isWithin } from '@/features/player/playbackState';
 import { lastAtOrBefore } from '@/features/theory/bars';
 import type { ChartBar } from '@/features/theory/chart';
 import { useTheme } from '@/theme/ThemeScope';
@@ -14,6 +15,10 @@ import type { ChartLayout } from './chartLayout';
 
 /** The page turns when the sounding row would leave fewer rows than this to read ahead. */
 const ROWS_AHEAD = 2;
+/** A longer step of the position is a seek, or a loop's turn. */
+const SEEK_SEC = 2;
+/** Keeps a loop's edge from counting as the bar beside it. */
+const NEAR_SEC = 0.1;
 
 /** The part of the panel that shows under what is pinned. It starts below 0 under the summary. */
 export function visibleSpan(state: ScrollState): { top: number; bottom: number } {
@@ -22,7 +27,7 @@ export function visibleSpan(state: ScrollState): { top: number; bottom: number }
 }
 
 /**
- * Keeps the sounding row in view until the user scrolls. Play, a tap on a bar and the Follow button
+ * Keeps the sounding row in view until the user scrolls. Play, a seek and the Follow button
  * take it up again. Returns what a bar calls when it is tapped.
  */
 export function useFollowing(
@@ -36,26 +41,42 @@ export function useFollowing(
 
   useEffect(() => {
     if (chartTop === null) return;
+    const rowAt = (sec: number): number => Math.max(lastAtOrBefore(starts, sec), 0);
+    const topOf = (row: number): number => chartTop + rows[Math.min(row, rows.length - 1)].top;
+
+    /** What should show around a row: all of its loop if that fits, and else the rows ahead. */
+    function wantedSpan(row: number, room: number): { top: number; bottom: number } {
+      const { loop, positionSec } = playback.getState();
+      if (loop && isWithin(loop, positionSec)) {
+        const top = topOf(rowAt(loop.startSec + NEAR_SEC));
+        const bottom = topOf(rowAt(loop.endSec - NEAR_SEC)) + barSize.height;
+        if (bottom - top <= room) return { top, bottom };
+      }
+      return { top: topOf(row), bottom: topOf(row + ROWS_AHEAD) + barSize.height };
+    }
+
     function follow(animated: boolean): void {
       const { positionSec, isPlaying } = playback.getState();
-      const index = Math.max(lastAtOrBefore(starts, positionSec), 0);
+      const row = rowAt(positionSec);
       const state = scroll.store.getState();
-      if (index === shownRow.current || state.isUserLed) return;
+      if (row === shownRow.current || state.isUserLed) return;
       const { top, bottom } = visibleSpan(state);
       // A paused song leaves the summary in view.
       if (!isPlaying && top < -1) return;
-      shownRow.current = index;
+      shownRow.current = row;
 
-      const rowTop = chartTop! + rows[index].top;
-      const ahead = rows[Math.min(index + ROWS_AHEAD, rows.length - 1)];
-      if (rowTop >= top && chartTop! + ahead.top + barSize.height <= bottom) return;
-      const target = index === 0 && bottom - top > rowTop + 2 * barSize.height ? 0 : rowTop;
+      const wanted = wantedSpan(row, bottom - top);
+      if (wanted.top >= top - 1 && wanted.bottom <= bottom) return;
+      // The note above the first row stays in view if there is room.
+      const target = row === 0 && bottom - top > wanted.top + 2 * barSize.height ? 0 : wanted.top;
       scroll.scrollTo(state.panelTop + target, animated && Math.abs(target - top) < state.height);
     }
 
     shownRow.current = -1;
     follow(false);
     const stopWatchingSong = playback.subscribe((now, before) => {
+      const hasJumped = Math.abs(now.positionSec - before.positionSec) > SEEK_SEC;
+      if (hasJumped && !(now.loop && now.isPlaying)) scroll.store.setState({ isUserLed: false });
       if (now.isPlaying && !before.isPlaying) scroll.recall();
       // While a loop is being chosen, the bars hold still.
       else if (!now.loopChoice) follow(true);
