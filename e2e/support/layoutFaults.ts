@@ -16,7 +16,10 @@ export function layoutFaults(root: Locator) {
       const isDrawn = parent.closest('svg, [aria-label="Circle of fifths"]');
       if (isDrawn || !parent.checkVisibility({ visibilityProperty: true })) continue;
       let scroller: Element | null = parent;
-      while (scroller && getComputedStyle(scroller).overflowY !== 'auto') {
+      // Text may pass under what is pinned, as it does under what lies outside its scroll view.
+      const isLayer = ({ overflowY, position }: CSSStyleDeclaration) =>
+        overflowY === 'auto' || position === 'sticky';
+      while (scroller && !isLayer(getComputedStyle(scroller))) {
         scroller = scroller.parentElement;
       }
       const frame = (parent.closest('button, [role=radio]') ?? root).getBoundingClientRect();

@@ -29,6 +29,8 @@ export function ActionRow(props: ActionRowProps): ReactElement {
         aria-label={spoken(reading.join('. '))}
         className={`justify-between gap-x-3 px-4 py-2.5 ${isActionFirst ? 'flex-col-reverse' : 'flex-row flex-wrap content-center items-center'}`}
         disabled={disabled}
+        // The fact says why the action is off, so it must stay readable.
+        style={disabled && { opacity: 1 }}
         onPress={onPress}
       >
         <View className="shrink">
@@ -39,7 +41,7 @@ export function ActionRow(props: ActionRowProps): ReactElement {
             </Text>
           )}
         </View>
-        <Text variant="label" tone="accent">
+        <Text variant="label" tone={disabled ? 'faint' : 'accent'}>
           {action}
         </Text>
       </Touchable>

@@ -25,7 +25,7 @@ export function AnalyzeAgain({ again }: Pick<Result, 'again'>): ReactElement {
   return (
     <ActionRow
       fact="From an older analyzer"
-      detail={problem ?? 'The new one hears chords'}
+      detail={problem ?? 'Your edits will stay'}
       action="Analyze again"
       disabled={obstacle !== null}
       onPress={start}

@@ -16,7 +16,7 @@ const MINUTES = MAX_ANALYZED_SEC / 60;
 const REASONS = {
   oldAnalyzer: [
     'No chart for this result',
-    'It was analyzed before the app could hear chords. Analyzing it again keeps your title and corrections.',
+    'It was analyzed before the app could hear chords. Analyze it again to get one.',
   ],
   tooLong: [
     'Too long for a chart',
@@ -61,7 +61,7 @@ export function NoChart({ result }: { result: Result }): ReactElement {
       <EmptyState icon="chart" title={title} message={message}>
         {timeline.status === 'failed' && <Button label="Try again" onPress={timeline.retry} />}
       </EmptyState>
-      {again.isOffered && <AnalyzeAgain again={again} />}
+      {cause === 'oldAnalyzer' && <AnalyzeAgain again={again} />}
     </Card>
   );
 }

@@ -32,9 +32,11 @@ export function SongChart({ chart, width, scroll }: SongChartProps): ReactElemen
   const [chartTop, setChartTop] = useState<number | null>(null);
   const onPressBar = useFollowing(layout, chartTop, scroll);
 
+  // The first frame makes do with the rows in view.
+  const margin = chartTop === null ? 0 : MOUNT_MARGIN;
   const rowAt = (y: number): number => Math.max(lastAtOrBefore(tops, y - (chartTop ?? 0)), 0);
-  const first = useStore(scroll.store, (state) => rowAt(visibleSpan(state).top - MOUNT_MARGIN));
-  const last = useStore(scroll.store, (state) => rowAt(visibleSpan(state).bottom + MOUNT_MARGIN));
+  const first = useStore(scroll.store, (state) => rowAt(visibleSpan(state).top - margin));
+  const last = useStore(scroll.store, (state) => rowAt(visibleSpan(state).bottom + margin));
 
   return (
     <View>
