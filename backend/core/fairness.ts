@@ -1,4 +1,7 @@
 // Three ways to share something scarce, so that no client can keep it from the others.
+import type { EventLoopUtilization } from 'node:perf_hooks';
+import { setImmediate as nextRound, setTimeout as sleep } from 'node:timers/promises';
+
 import { CodedError, serverBusy } from './errors';
 
 type Leave = () => void;
@@ -78,11 +81,24 @@ interface Line {
   active: number;
   waiting: (() => void)[];
   isMoving: boolean;
+  /** The thread's busy and idle time when the last turn began. */
+  lastStart?: EventLoopUtilization;
+}
+
+/** Work as short as an ordinary write needs no rest after it. */
+const SHORT_WORK_MS = 4;
+const LONGEST_REST_MS = 50;
+
+/** How long to wait until the thread has been idle for as long as it was busy. */
+function restOwed({ lastStart }: Line): number {
+  if (!lastStart) return 0;
+  const { active, idle } = performance.eventLoopUtilization(lastStart);
+  return active < SHORT_WORK_MS ? 0 : Math.min(active - idle, LONGEST_REST_MS - active - idle);
 }
 
 /**
- * Lets each client have `atOnce` turns while its other requests wait. It starts one per round of
- * the event loop, because SQLite and JSON block the thread and others must be heard in between.
+ * Lets each client have `atOnce` turns while its other requests wait. SQLite and JSON block the
+ * thread, so it starts one per round of the event loop, and rests after long ones.
  */
 export function createTurns(
   atOnce: number,
@@ -90,18 +106,18 @@ export function createTurns(
 ): (client: string) => Promise<Leave> {
   const lines = new Map<string, Line>();
 
-  function move(client: string, line: Line): void {
+  async function move(client: string, line: Line): Promise<void> {
     if (line.isMoving) return;
     line.isMoving = true;
-    setImmediate(() => {
-      line.isMoving = false;
-      const start = line.active < atOnce && line.waiting.shift();
-      if (start) {
-        line.active++;
-        start();
-        move(client, line);
-      } else if (line.active === 0) lines.delete(client);
-    });
+    while (line.active < atOnce && line.waiting.length > 0) {
+      await nextRound();
+      for (let restMs; (restMs = restOwed(line)) >= 1;) await sleep(restMs);
+      line.active++;
+      line.lastStart = performance.eventLoopUtilization();
+      line.waiting.shift()?.();
+    }
+    line.isMoving = false;
+    if (line.active === 0) lines.delete(client);
   }
 
   return async (client) => {
@@ -110,11 +126,12 @@ export function createTurns(
       throw new CodedError('rate_limited', 'Too many requests at once.', { retryAfterSec: 1 });
     }
     lines.set(client, line);
-    move(client, line);
-    await new Promise<void>((start) => line.waiting.push(start));
+    const turn = new Promise<void>((start) => line.waiting.push(start));
+    void move(client, line);
+    await turn;
     return () => {
       line.active--;
-      move(client, line);
+      void move(client, line);
     };
   };
 }

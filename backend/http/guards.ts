@@ -23,6 +23,8 @@ export interface Guards {
   accountOrGuest: Guard;
   /** For an account's short requests: a few run at a time, and the rest wait unread. */
   inTurn: Guard[];
+  /** The same, one at a time and in a line of its own, for a route with large JSON. */
+  inSingleFile(): Guard[];
   signInRate: Guard;
   analysisRate: Guard;
   audioRate: Guard;
@@ -50,9 +52,13 @@ export function whenOver({ raw }: FastifyReply, release: () => void): void {
   else raw.once('close', release);
 }
 
-function takingTurns(clientOf: (request: FastifyRequest) => string, atOnce: number): Guard {
-  const takeTurn = createTurns(atOnce, 32 * atOnce);
-  return async (request, reply) => whenOver(reply, await takeTurn(clientOf(request)));
+function takingTurns(
+  lineOf: (request: FastifyRequest) => string,
+  atOnce: number,
+  mostWaiting: number,
+): Guard {
+  const takeTurn = createTurns(atOnce, mostWaiting);
+  return async (request, reply) => whenOver(reply, await takeTurn(lineOf(request)));
 }
 
 export function createGuards(
@@ -68,12 +74,15 @@ export function createGuards(
     request.accountId = await identify(bearerToken(request));
   }
 
+  const networkTurns = takingTurns(networkOf, 16, 1024);
+
   return {
     account,
     async accountOrGuest(request, reply) {
       if (request.headers.authorization) await account(request, reply);
     },
-    inTurn: [account, takingTurns(clientOf, 8), takingTurns(networkOf, 32)],
+    inTurn: [account, takingTurns(clientOf, 4, 256), networkTurns],
+    inSingleFile: () => [account, takingTurns(clientOf, 1, 256), networkTurns],
     signInRate: perNetwork('sign-in'),
     analysisRate: perNetwork('analysis'),
     audioRate: perNetwork('audio'),

@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { ReportFault } from '../core/errors';
 
 /** How long a request waits for fresh findings before it takes the last ones. */
-const PATIENCE_MS = 40;
+const PATIENCE_MS = 25;
 /** A part that is silent for this long counts as down. */
 const SILENCE_MS = 3000;
 

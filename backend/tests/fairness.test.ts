@@ -74,6 +74,7 @@ test('turns are few at a time for each client, and its line is bounded', async (
   const leaves: (() => void)[] = [];
   const waiting = [1, 2, 3].map(async () => leaves.push(await take('a')));
   await assert.rejects(take('a'), { errorCode: 'rate_limited' });
+  await Promise.all(waiting.slice(0, 2));
   for (let round = 0; round < 5; round++) (await take('b'))();
   assert.equal(leaves.length, 2);
   leaves[0]();

@@ -8,6 +8,7 @@ import {
   MAX_CHORDS,
   MAX_KEYS,
   MAX_WAVEFORM_LEVELS,
+  timelineSchema,
 } from '@key-and-tempo/contract';
 
 import { assertRefused, deviceRecord, recordIn, sampleTimeline } from './support/api';
@@ -18,6 +19,17 @@ const server = await startTestServer();
 const WAV = toneWav(6);
 const TIMELINE = sampleTimeline();
 const pathOf = (id: string, query = '') => `/analyses/${id}/timeline${query}`;
+
+test('an analysis answers with its timeline, which is stored apart from its record', async () => {
+  const user = await server.signIn();
+  const { body } = await user.upload(WAV);
+  assert.ok(timelineSchema.parse(body.timeline).waveform.length > 0);
+  assert.deepEqual([body.analyzerVersion, body.hasTimeline], [ANALYZER_VERSION, true]);
+  assert.deepEqual((await server.guest.upload(WAV)).body.timeline, body.timeline);
+  assert.deepEqual(await user.list(), [recordIn(body)]);
+  assert.deepEqual((await user.call('GET', pathOf(body.id))).body, body.timeline);
+  assert.deepEqual((await user.upload(WAV, { fields: { id: body.id } })).body, body);
+});
 
 test('a timeline follows its record, belongs to its account, and goes with a deletion', async () => {
   const [user, other] = [await server.signIn(), await server.signIn()];

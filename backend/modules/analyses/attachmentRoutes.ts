@@ -99,7 +99,7 @@ export const attachmentRoutes: FastifyPluginAsyncZod<Options> = async (app, opti
   app.get(
     '/analyses/:id/timeline',
     {
-      onRequest: guards.inTurn,
+      onRequest: guards.inSingleFile(),
       schema: {
         summary: 'Fetch a record’s beats, chords, keys and waveform',
         security,
@@ -113,7 +113,7 @@ export const attachmentRoutes: FastifyPluginAsyncZod<Options> = async (app, opti
   app.put(
     '/analyses/:id/timeline',
     {
-      onRequest: [...guards.inTurn, guards.writeRate],
+      onRequest: [...guards.inSingleFile(), guards.writeRate],
       bodyLimit: TIMELINE_BODY_BYTES,
       schema: {
         summary: 'Store a record’s timeline',
