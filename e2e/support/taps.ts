@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import type { Locator } from '@playwright/test';
 
 /** Waits until `target` takes taps, and gives its middle. Needed before raw mouse or touch input. */
@@ -11,6 +13,8 @@ export async function aimAt(target: Locator) {
 export async function doubleTap(target: Locator, gapMs: number) {
   const { x, y } = await aimAt(target);
   const { touchscreen } = target.page();
-  await Promise.all([touchscreen.tap(x, y), new Promise((done) => setTimeout(done, gapMs))]);
-  await touchscreen.tap(x + 3, y - 2);
+  await Promise.all([
+    touchscreen.tap(x, y),
+    sleep(gapMs).then(() => touchscreen.tap(x + 3, y - 2)),
+  ]);
 }
