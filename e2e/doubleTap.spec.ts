@@ -5,7 +5,6 @@ import { historyRows, signIn } from './support/account';
 import { analyzeSong, button, openTab, songFile } from './support/app';
 import { expect, liveMicrophones, test } from './support/microphone';
 import { recordUntil } from './support/recording';
-import { choose } from './support/result';
 import { aimAt, doubleTap } from './support/taps';
 
 // The slowest double tap, 400 ms, is in the unit test: here a busy machine would stretch it.
@@ -61,13 +60,13 @@ test('a double tap acts once on Result, and steppers take both taps', async ({ p
   await doubleTap(button(page, 'Play'), QUICK_MS);
   await button(page, 'Pause').click();
 
-  await choose(page, 'Capo');
-  await doubleTap(button(page, 'Transpose up'), QUICK_MS);
+  await page.getByRole('radio', { name: 'Capo' }).click();
+  await doubleTap(button(page, 'Up a semitone'), QUICK_MS);
   await expect(page.getByTestId('transposed-key')).toContainText('D major');
 
   // On a tablet the sheet does not lie under every card, so a second tap meets its backdrop.
   await page.setViewportSize({ width: 1180, height: 820 });
-  await choose(page, 'Chords');
+  await page.getByRole('radio', { name: 'Chords' }).click();
   await doubleTap(page.getByTestId('chord-card').first(), SLOW_MS);
   await dismiss(page, 'Close');
   await doubleTap(button(page, 'Delete'), QUICK_MS);
