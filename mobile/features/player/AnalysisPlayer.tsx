@@ -80,13 +80,29 @@ export function AnalysisPlayer(props: AnalysisPlayerProps): ReactElement {
     );
   }
 
-  const track = isChoosingLoop ? <LoopPrompt /> : <SeekBar waveform={waveform} bars={bars} />;
+  function startLoop(): void {
+    setIsSpeedOpen(false);
+    if (bars.length) onChooseBars?.();
+  }
+
+  const cover = isChoosingLoop ? <LoopPrompt /> : isSpeedOpen && <SpeedStrip />;
+  // The seek bar keeps its room while it is covered, so the player's height never changes.
+  const track = (
+    <View className="min-w-22 grow basis-0">
+      <View
+        aria-hidden={Boolean(cover)}
+        className={`flex-row ${cover ? 'pointer-events-none opacity-0' : ''}`}
+      >
+        <SeekBar waveform={waveform} bars={bars} />
+      </View>
+      {cover && <View className="absolute inset-0 z-30 flex-row bg-card">{cover}</View>}
+    </View>
+  );
   const speed = <SpeedButton isOpen={isSpeedOpen} onPress={() => setIsSpeedOpen(!isSpeedOpen)} />;
-  const loop = <LoopButton bars={bars} onChooseBars={onChooseBars} />;
+  const loop = <LoopButton bars={bars} onStart={startLoop} />;
   return (
     <View testID="player">
       <ProblemMessage format={analysis.format} />
-      {isSpeedOpen && <SpeedStrip />}
       {height < TWO_ROWS_FROM && textScale < LARGE_TEXT ? (
         <View className="flex-row items-center gap-2">
           <PlayButton />

@@ -10,11 +10,11 @@ import { usePlayback, usePlaybackControls } from './PlaybackProvider';
 
 interface LoopButtonProps {
   bars: readonly NumberedBar[];
-  onChooseBars?: () => void;
+  onStart: () => void;
 }
 
 /** Starts a loop, by bars where there are any, or ends it. */
-export function LoopButton({ bars, onChooseBars }: LoopButtonProps): ReactElement {
+export function LoopButton({ bars, onStart }: LoopButtonProps): ReactElement {
   const { store, setLoop, chooseLoop } = usePlaybackControls();
   const loop = usePlayback((state) => state.loop);
   const isChoosing = usePlayback((state) => state.loopChoice !== null);
@@ -22,9 +22,9 @@ export function LoopButton({ bars, onChooseBars }: LoopButtonProps): ReactElemen
 
   function start(): void {
     const { positionSec, durationSec } = store.getState();
-    if (!bars.length) return setLoop(loopFrom(positionSec, durationSec));
-    chooseLoop();
-    onChooseBars?.();
+    if (bars.length) chooseLoop();
+    else setLoop(loopFrom(positionSec, durationSec));
+    onStart();
   }
 
   const endLabel = loop ? `End loop, ${describeLoop(loop, bars)}` : 'Cancel loop';
@@ -43,9 +43,9 @@ export function LoopButton({ bars, onChooseBars }: LoopButtonProps): ReactElemen
 export function LoopPrompt(): ReactElement {
   const hasFirst = usePlayback((state) => Boolean(state.loopChoice?.first));
   return (
-    <View className="min-h-[50px] grow basis-0 justify-center rounded-control bg-accent-tint px-2">
-      <Text role="alert" variant="label" tone="accent" className="text-center">
-        {hasFirst ? 'Now tap its last bar' : 'Tap the loop’s first bar'}
+    <View className="grow basis-0 justify-center rounded-control bg-accent-tint px-2">
+      <Text role="alert" variant="section" tone="accent" className="text-center">
+        {hasFirst ? 'Now the last bar' : 'Tap the first bar'}
       </Text>
     </View>
   );

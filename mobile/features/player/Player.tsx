@@ -25,6 +25,8 @@ const PROBLEMS: Record<PlaybackProblem, (format: string) => string> = {
   undecoded: (format) => `This device couldn’t play this ${format} file. Analysis is not affected.`,
   unstreamed: (format) =>
     `Couldn’t play the audio. The connection failed, or this device can’t play this ${format} file.`,
+  partial: (format) =>
+    `This device can play only the start of this ${format} file. Analysis is not affected.`,
   refused: () => 'Couldn’t start the sound. A call or another app may be using it.',
 };
 
@@ -56,7 +58,7 @@ export function SkipButton({ direction }: { direction: 1 | -1 }): ReactElement {
   );
 }
 
-/** Stays until the audio has really played. */
+/** Stays until the audio has really played, and whole. */
 export function ProblemMessage({ format }: { format: AudioFormat }): ReactElement | null {
   const problem = usePlayback((state) => state.problem);
   return (

@@ -1,15 +1,18 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useTextScale } from '@/theme/useTextScale';
 
 import { usePlayback, usePlaybackControls } from './PlaybackProvider';
 import { MAX_SPEED, MIN_SPEED, rateOf } from './playbackState';
 
 const STEP = 0.05;
 const PRESETS = [0.5, 0.75, 1];
+const STEPPERS_WIDTH = 100;
+const PRESET_WIDTH = 52;
 
 const percent = (rate: number): string => `${Math.round(100 * rate)}%`;
 
@@ -36,13 +39,20 @@ export function SpeedButton({ isOpen, onPress }: SpeedButtonProps): ReactElement
   );
 }
 
-/** Slower, three speeds and faster. It sits above the player, so the chart stays in view. */
+/** Slower, as many set speeds as fit, and faster. It takes the seek bar's place, so nothing moves. */
 export function SpeedStrip(): ReactElement {
   const { setSpeed } = usePlaybackControls();
   const speed = usePlayback((state) => state.speed);
   const rate = usePlayback(rateOf);
+  const [width, setWidth] = useState(0);
+  const room = Math.floor((width - STEPPERS_WIDTH) / (PRESET_WIDTH * useTextScale()));
+  const presets = room > 0 ? PRESETS.slice(-room) : [];
   return (
-    <View className="flex-row items-center gap-2 pb-2">
+    <View
+      testID="speed-strip"
+      className="grow basis-0 flex-row items-center gap-1"
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       <IconButton
         repeats
         icon="subtract"
@@ -50,8 +60,8 @@ export function SpeedStrip(): ReactElement {
         disabled={speed <= MIN_SPEED}
         onPress={() => setSpeed(speed - STEP)}
       />
-      <View role="radiogroup" aria-label="Speed" className="flex-1 flex-row flex-wrap gap-1">
-        {PRESETS.map((preset) => (
+      <View role="radiogroup" aria-label="Speed" className="flex-1 flex-row gap-1">
+        {presets.map((preset) => (
           <Touchable
             key={preset}
             role="radio"

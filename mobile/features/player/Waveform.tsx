@@ -35,18 +35,22 @@ function plainTrack(durationSec: number, ruler: Ruler): string {
   return `M${left} ${WAVEFORM_HEIGHT / 2}H${right}`;
 }
 
-/** One upright stroke for each step of the width, as high as the mean level under it. */
+/** One upright stroke for each step of the width, by the mean level under it. */
 function strokes(levels: readonly number[], durationSec: number, ruler: Ruler): string {
   const indexAt = (x: number): number =>
     Math.floor((levels.length * secondsAt(ruler, x)) / (durationSec || 1));
-  let path = '';
+  const columns: { x: number; level: number }[] = [];
   for (let x = 0; x + STROKE <= ruler.width; x += PITCH) {
     const first = indexAt(x);
     if (first < 0 || first >= levels.length) continue;
     const under = levels.slice(first, Math.max(indexAt(x + PITCH), first + 1));
-    const level = under.reduce((sum, each) => sum + each) / under.length;
-    const height = Math.max(level * (WAVEFORM_HEIGHT - STROKE), 0.1);
-    path += `M${x + STROKE / 2} ${((WAVEFORM_HEIGHT - height) / 2).toFixed(1)}v${height.toFixed(1)}`;
+    columns.push({ x, level: under.reduce((sum, each) => sum + each) / under.length });
   }
-  return path;
+  const loudest = Math.max(...columns.map(({ level }) => level)) || 1;
+  return columns
+    .map(({ x, level }) => {
+      const height = Math.max((level / loudest) * (WAVEFORM_HEIGHT - STROKE), 0.1);
+      return `M${x + STROKE / 2} ${((WAVEFORM_HEIGHT - height) / 2).toFixed(1)}v${height.toFixed(1)}`;
+    })
+    .join('');
 }

@@ -38,6 +38,8 @@ const TICK_MS = 30;
 const SEEK_SLACK_SEC = 0.04;
 /** Players round a seek down, which would mark the bar before the one that was tapped. */
 const ROUNDING_SEC = 0.05;
+/** A player that finds less of the file than this share has believed a wrong header. */
+const WHOLE_SHARE = 0.9;
 
 /** The state leads and the sound follows, so the position works without audio too. */
 export function createPlayback(): Playback {
@@ -48,10 +50,34 @@ export function createPlayback(): Playback {
   let session: Promise<void> | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let latestStart = 0;
+  let playableSec = Infinity;
 
   function stopFollowing(): number {
     clearTimeout(timer);
     return ++latestStart;
+  }
+
+  /** Notes how much of the file the sound has found. */
+  function measure(sound: Sound): 'partial' | null {
+    const lengthSec = sound.lengthSec();
+    const isPartial = lengthSec > 0 && lengthSec < WHOLE_SHARE * getState().durationSec;
+    playableSec = isPartial ? lengthSec : Infinity;
+    return isPartial ? 'partial' : null;
+  }
+
+  function endSec(): number {
+    return Math.min(getState().durationSec, playableSec);
+  }
+
+  function isAtEnd(seconds: number): boolean {
+    return seconds >= endSec() - END_MARGIN_SEC;
+  }
+
+  /** The loop that playback will run into. Past its end, the song plays on. */
+  function loopAhead(): Span | null {
+    const { loop, positionSec } = getState();
+    if (!loop || isAtEnd(loop.startSec) || positionSec >= loop.endSec) return null;
+    return loop;
   }
 
   async function soundFromPosition(): Promise<void> {
@@ -61,11 +87,14 @@ export function createPlayback(): Playback {
       if (!sound || start !== latestStart) return;
       sounding = sound;
       applyRate();
+      const problem = measure(sound);
       const { positionSec } = getState();
+      // A browser would start again from the beginning.
+      if (isAtEnd(positionSec)) return finish();
       if (Math.abs(sound.clockSec() - positionSec) > SEEK_SLACK_SEC) await sound.seek(positionSec);
       if (start !== latestStart) return;
       sound.play();
-      if (getState().problem) setState({ problem: null });
+      setState({ problem });
       follow(sound);
     } catch {
       if (start === latestStart) stop({ problem: 'refused' });
@@ -75,7 +104,7 @@ export function createPlayback(): Playback {
   function follow(sound: Sound): void {
     const state = getState();
     const clockSec = sound.clockSec();
-    const loop = loopAhead(state);
+    const loop = loopAhead();
     if (loop && clockSec >= loop.endSec) return seek(loop.startSec);
     const untilTurnMs = loop ? (1000 * (loop.endSec - clockSec)) / rateOf(state) : Infinity;
     timer = setTimeout(() => follow(sound), clamp(Math.ceil(untilTurnMs), 1, TICK_MS));
@@ -108,9 +137,9 @@ export function createPlayback(): Playback {
   }
 
   function finish(): void {
-    const loop = loopAhead(getState());
+    const loop = loopAhead();
     if (loop) seek(loop.startSec);
-    else stop({ positionSec: getState().durationSec });
+    else stop({ positionSec: endSec() });
   }
 
   function setLoop(loop: Span | null): void {
@@ -132,7 +161,7 @@ export function createPlayback(): Playback {
       });
       holder = held;
       setState({ hasAudio: true, problem: null });
-      void held.load();
+      void held.load().then((sound) => sound && measure(sound) && setState({ problem: 'partial' }));
       return () => {
         stop({ hasAudio: false, problem: null });
         held.close();
@@ -140,12 +169,12 @@ export function createPlayback(): Playback {
       };
     },
     play() {
-      const { hasAudio, isPlaying, positionSec, durationSec, loop } = getState();
+      const { hasAudio, isPlaying, positionSec, loop } = getState();
       if (!hasAudio || isPlaying) return;
-      const hasFinished = positionSec >= durationSec - END_MARGIN_SEC;
+      const restartSec = loop && !isAtEnd(loop.startSec) ? loop.startSec : 0;
       session = prepareForPlayback();
       setState({ isPlaying: true });
-      seek(hasFinished ? (loop?.startSec ?? 0) : positionSec);
+      seek(isAtEnd(positionSec) ? restartSec : positionSec);
     },
     setSpeed(speed) {
       setState({ speed: clamp(Math.round(100 * speed) / 100, MIN_SPEED, MAX_SPEED), semitones: 0 });
@@ -169,11 +198,4 @@ export function createPlayback(): Playback {
       setLoop(loop);
     },
   };
-}
-
-/** The loop that playback will run into. Past its end, the song plays on. */
-function loopAhead({ loop, positionSec, durationSec }: PlaybackState): Span | null {
-  if (!loop || loop.startSec >= durationSec - END_MARGIN_SEC) return null;
-  const endSec = Math.min(loop.endSec, durationSec);
-  return positionSec < endSec ? { startSec: loop.startSec, endSec } : null;
 }

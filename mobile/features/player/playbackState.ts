@@ -3,8 +3,8 @@ export interface Span {
   endSec: number;
 }
 
-/** The audio could not be read, decoded or streamed, or the system would not let it sound. */
-export type PlaybackProblem = 'unread' | 'undecoded' | 'unstreamed' | 'refused';
+/** The audio could not be read, decoded or streamed, ends early, or was refused by the system. */
+export type PlaybackProblem = 'unread' | 'undecoded' | 'unstreamed' | 'partial' | 'refused';
 
 export interface PlaybackState {
   hasAudio: boolean;

@@ -8,6 +8,8 @@ export type StopCause = 'ended' | 'interrupted' | 'failed';
 export interface Sound {
   /** Rejects when this device cannot play the source. */
   loaded: Promise<void>;
+  /** The length as the player reads it, or 0 when it cannot tell. */
+  lengthSec: () => number;
   clockSec: () => number;
   setRate: (rate: number, keepsPitch: boolean) => void;
   seek: (seconds: number) => Promise<void>;
@@ -54,6 +56,7 @@ export function createSound(
   return {
     loaded,
     pause,
+    lengthSec: () => player.duration,
     clockSec: () => player.currentTime,
     setRate(rate, keepsPitch) {
       // Phones read the property, and the web reads the quality.

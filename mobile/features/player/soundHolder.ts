@@ -58,7 +58,7 @@ export function holdSound(open: AudioOpener, events: SoundEvents): SoundHolder {
     if (!audio) return null;
     const made = (sound = createSound(audio.source, stopped));
     return made.loaded.then(
-      () => made,
+      () => (made === sound ? made : null),
       () => null,
     );
   }

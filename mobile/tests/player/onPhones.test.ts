@@ -47,6 +47,20 @@ test('a file that this phone cannot play says so, and keeps saying so', async ()
   expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
 });
 
+test('a file whose header claims too little says that only its start plays', async () => {
+  const onlyTheStart = () => screen.getByText(/can play only the start of this WAV file/);
+  playableSec.set(SONG_URI, 2);
+  await openSong({ format: 'wav' });
+  expect(onlyTheStart()).toBeOnTheScreen();
+  await drag('Position', 60);
+  await press('Loop');
+  await press('Play');
+  expect(song()).toMatchObject({ playing: true, currentTime: 0 });
+  await passTime(3000);
+  expect(isAnySounding()).toBe(false);
+  expect(onlyTheStart()).toBeOnTheScreen();
+});
+
 test('after an error, Play loads the source again and goes on from the same place', async () => {
   await openSong({ format: 'ogg' });
   await press('Play');

@@ -2,7 +2,7 @@ import { act } from '@testing-library/react-native';
 
 import { livePlayers } from '../support/fakeAudioPlayer';
 import { disk } from '../support/fakeFileSystem';
-import { passTime, renderApp, screen } from '../support/renderApp';
+import { passTime, press, renderApp, screen } from '../support/renderApp';
 import { sampleAnalysis } from '../support/sampleAnalysis';
 
 export const SONG_URI = 'file:///document/audio/song.m4a';
@@ -30,4 +30,10 @@ export async function drag(name, fromX, toX = fromX) {
   act(() => void slider(name).props.onResponderGrant(touch(fromX)));
   act(() => slider(name).props.onResponderRelease(touch(toX)));
   await passTime(0);
+}
+
+export async function openSpeeds() {
+  await press(/^Speed/);
+  const layout = { width: 700 };
+  act(() => screen.getByTestId('speed-strip').props.onLayout({ nativeEvent: { layout } }));
 }

@@ -6,7 +6,7 @@ import { setAudioModeAsync } from '../support/fakeAudio';
 import { livePlayers } from '../support/fakeAudioPlayer';
 import { setConnected } from '../support/fakeNetwork';
 import { passTime, press, screen } from '../support/renderApp';
-import { drag, measureSeekBar, openSong, slider, song } from './openSong';
+import { drag, measureSeekBar, openSong, openSpeeds, slider, song } from './openSong';
 
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => undefined),
@@ -45,7 +45,7 @@ test('a drag shows its place, and seeks exactly once it ends', async () => {
 test('the speed steps from 50 to 125% at the same pitch', async () => {
   await openSong();
   await press('Play');
-  await press('Speed, 100%');
+  await openSpeeds();
   for (let step = 0; step < 6; step++) await press('Faster');
   expect(song()).toMatchObject({ rate: 1.25, keepsPitch: true });
   await press('75%', 'radio');
@@ -73,7 +73,7 @@ test('position, speed and loop are found as they were left', async () => {
   const { id } = await openSong();
   await drag('Position', 60);
   await press('Loop');
-  await press('Speed, 100%');
+  await openSpeeds();
   await press('50%', 'radio');
   await press('Play');
   await passTime(4500);
