@@ -6,8 +6,32 @@ const forbid = (name, from, to, more = {}) => ({
 });
 
 const RUNTIME_ONLY = { dependencyTypesNot: ['type-only'] };
-/** A feature, a backend module or a layer. The folders inside one are its own affair. */
-const UNITS = '^(mobile/features|backend/modules|mobile|backend)/(?!features$|modules$)[^/]+$';
+
+/**
+ * A folder may import only those before it, so there is no cycle between folders. A new one has to
+ * be given its place. The tool's own folder rule misses a cycle that runs through a subfolder.
+ */
+function inOrder(root, list) {
+  const folders = list.split(/\s+/);
+  const anyOf = (names) => `(${names.join('|')})/`;
+  return [
+    ...folders.map((folder, index) =>
+      forbid(
+        `${folder.replace('/', '-')}-imports-only-lower-folders`,
+        `^${root}/${folder}/`,
+        `^${root}/(?!${anyOf(folders.slice(0, index + 1))}|node_modules/)[^/]+/`,
+      ),
+    ),
+    forbid('every-folder-has-its-place', `^${root}/(?!${anyOf(folders)})[^/]+/`, `^${root}/`),
+  ];
+}
+
+const APP_FOLDERS = `assets plugins theme components features/core features/theory features/account
+  features/analyses features/sync features/chordSound features/tuner features/player
+  features/analyze features/export features/history features/record features/result
+  features/settings providers app`;
+const BACKEND_FOLDERS = `dsp models core services http modules/auth modules/analyses
+  modules/account commands`;
 
 export default {
   forbidden: [
@@ -17,13 +41,8 @@ export default {
       from: {},
       to: { circular: true, viaOnly: RUNTIME_ONLY },
     },
-    {
-      name: 'no-cycles-between-folders',
-      severity: 'error',
-      scope: 'folder',
-      from: { path: UNITS },
-      to: { path: UNITS, circular: true },
-    },
+    ...inOrder('mobile', APP_FOLDERS),
+    ...inOrder('backend', BACKEND_FOLDERS),
     { name: 'imports-resolve', severity: 'error', from: {}, to: { couldNotResolve: true } },
     forbid('source-imports-no-tests', '^(contract|backend|mobile)/', '^[^/]+/tests/'),
 
@@ -31,28 +50,7 @@ export default {
     forbid('backend-knows-no-app', '^backend/', '^mobile/'),
     forbid('app-knows-no-backend', '^mobile/', '^backend/'),
 
-    forbid('routes-are-not-imported', '^mobile/(?!app/)', '^mobile/app/'),
-    forbid('features-know-no-providers', '^mobile/features/', '^mobile/providers/'),
-    forbid(
-      'core-knows-no-feature',
-      '^mobile/features/core/',
-      '^mobile/(features/(?!core/)|components/)',
-    ),
-    forbid(
-      'analyses-know-no-screen',
-      '^mobile/features/analyses/',
-      '^mobile/features/(?!(analyses|account|theory|core)/)',
-    ),
-    forbid(
-      'account-knows-no-feature',
-      '^mobile/features/account/',
-      '^mobile/features/(?!(account|core)/)',
-    ),
-    forbid(
-      'shared-ui-knows-no-feature',
-      '^mobile/(components|theme)/',
-      '^mobile/(features|providers)/',
-    ),
+    forbid('core-has-no-interface', '^mobile/features/core/', '^mobile/components/'),
     forbid(
       'theory-is-pure',
       '^mobile/features/theory/',
@@ -72,11 +70,6 @@ export default {
       RUNTIME_ONLY,
     ),
     forbid('routes-go-through-use-cases', '[rR]outes\\.ts$', 'repository\\.ts$|^backend/models/'),
-    forbid(
-      'adapters-know-no-module',
-      '^backend/(services|core|models)/',
-      '^backend/(modules|http)/',
-    ),
     forbid(
       'dsp-does-no-io',
       '^backend/dsp/',
