@@ -30,3 +30,8 @@ export type ReportFault = (error: unknown, what: string) => void;
 export function systemCode(error: unknown): string | undefined {
   return (error as NodeJS.ErrnoException | undefined)?.code;
 }
+
+/** From the file system, SQLite and PostgreSQL. */
+const DISK_FULL_CODES = new Set(['ENOSPC', 'EDQUOT', 'SQLITE_FULL', '53100']);
+
+export const isDiskFull = (error: unknown): boolean => DISK_FULL_CODES.has(systemCode(error) ?? '');

@@ -2,10 +2,8 @@ import { type ErrorBody, errorBodySchema, STATUS_BY_ERROR_CODE } from '@key-and-
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 
-import { CodedError, serverBusy, systemCode } from '../core/errors';
+import { CodedError, isDiskFull, serverBusy, systemCode } from '../core/errors';
 
-/** From the file system, SQLite and PostgreSQL. */
-const DISK_FULL_CODES = new Set(['ENOSPC', 'EDQUOT', 'SQLITE_FULL', '53100']);
 /** PostgreSQL is out of reach, stopping or starting, or another process holds SQLite. */
 const DATABASE_AWAY_CODES = new Set(['ECONNREFUSED', '57P01', '57P03', 'SQLITE_BUSY']);
 
@@ -26,7 +24,7 @@ export function parseRequest<Parsed>(schema: z.ZodType<Parsed>, value: unknown):
 
 function toCodedError(error: FastifyError): CodedError {
   if (error instanceof CodedError) return error;
-  if (DISK_FULL_CODES.has(systemCode(error) ?? '')) {
+  if (isDiskFull(error)) {
     const message = 'The server’s storage is full. Try again later.';
     return new CodedError('storage_full', message, { cause: error });
   }

@@ -3,8 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { PassThrough, Readable } from 'node:stream';
 import { test } from 'node:test';
 
+import { readConfig } from '../core/config';
+import { createAttachments } from '../modules/analyses/attachmentUseCases';
 import { createLooseAudio } from '../modules/analyses/looseAudio';
+import { createSync } from '../modules/analyses/syncUseCases';
 import { newAudioKey } from '../services/audio/audioStore';
+import { createStorage } from '../storage';
 import { assertRefused, deviceRecord, recordIn } from './support/api';
 import { eventually, pausedContent, toneWav } from './support/files';
 import { startTestServer } from './support/testServer';
@@ -187,4 +191,28 @@ test('a sweep erases what a crash left on its way in or out, and nothing else', 
     assert.deepEqual(await db.selectFrom('looseAudio').selectAll().execute(), [notes[2]]);
   });
   assert.deepEqual((await server.audioKeys(user.userId)).sort(), [kept, arriving].sort());
+});
+
+test('on a full disk, a deletion makes room by erasing its audio first', async ({ mock }) => {
+  const user = await server.signIn();
+  const { id } = (await user.upload(WAV)).body;
+  await server.withDatabase(async (db) => {
+    const { audioStore } = server;
+    const storage = createStorage(readConfig({}), {
+      db,
+      audioStore,
+      now: Date.now,
+      report: assert.fail,
+    });
+    const { withLock } = storage.repository;
+    mock.method(storage.repository, 'withLock', (ownerId, change) =>
+      withLock(ownerId, async (history) => {
+        const result = await change(history);
+        if ((await server.audioKeys(ownerId)).length === 0) return result;
+        throw Object.assign(new Error('Disk full'), { code: 'SQLITE_FULL' });
+      }),
+    );
+    await createSync(createAttachments(storage), storage).remove(user.userId, id);
+  });
+  assert.equal((await user.list())[0].syncState, 'deleted');
 });

@@ -8,8 +8,8 @@ export interface AccountRepository {
   removeSomeRows(accountId: string): Promise<boolean>;
 }
 
-/** Few enough that other requests are not kept waiting. A timeline can be a hundred times a row. */
-const ROWS_AT_ONCE = { timelines: 25, analyses: 500 };
+/** Few enough that other requests are not kept waiting. Timelines are the larger. */
+const ROWS_AT_ONCE = { timelines: 25, analyses: 100 };
 
 export function createAccountRepository(db: Database): AccountRepository {
   return {

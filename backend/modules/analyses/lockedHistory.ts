@@ -19,7 +19,7 @@ export interface LockedHistory {
   claimAudio(key: string): Promise<boolean>;
   /** Stores an entry under the account's next `changedAt`, unless nothing has changed. */
   save(change: Change): Promise<Entry>;
-  /** The same for a few hundred. Audio that an entry stops naming is marked for erasing. */
+  /** Stores several. Audio that an entry stops naming is marked for erasing. */
   saveAll(changes: Change[]): Promise<Entry[]>;
 }
 

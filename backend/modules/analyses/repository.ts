@@ -34,7 +34,7 @@ interface Options {
 
 /** Twice an ordinary page, so only one that is full of very long file names is cut short. */
 const PAGE_CHARACTERS = 800_000;
-const DELETION_BATCH = { rows: 200, timelineBytes: 2 * 1024 ** 2 };
+const DELETION_BATCH = { rows: 50, timelineBytes: 1024 ** 2 };
 
 const ownRows = (db: Database, ownerId: string) =>
   db.selectFrom('analyses').where('ownerId', '=', ownerId);

@@ -1,8 +1,11 @@
 import type { ServerRecord } from '@key-and-tempo/contract';
 
+import { isDiskFull } from '../../core/errors';
 import type { Attachments, Storage } from './attachmentUseCases';
 import { deletedEntry, type Entry, liveEntry, requireRoom, toRecord } from './entry';
+import type { Change } from './lockedHistory';
 import { afterPut, type PutRequest } from './recordRules';
+import type { History } from './repository';
 
 export interface Sync {
   /** One page of what changed after `since`, oldest change first. */
@@ -18,12 +21,35 @@ export interface Sync {
   check(ownerId: string, ids: string[]): Promise<ServerRecord[]>;
 }
 
+type TombstoneFor = (id: string, before: Change['before']) => Change;
+
 const CHECKS_AT_ONCE = 16;
 
 export function createSync(attachments: Attachments, storage: Storage): Sync {
-  const { repository, looseAudio, limits, now } = storage;
+  const { repository, audioStore, looseAudio, limits, now } = storage;
   const records = (ownerId: string, entries: Entry[]): ServerRecord[] =>
     entries.map((entry) => toRecord(ownerId, entry));
+
+  /** Runs a change that leaves tombstones, and then erases their audio. */
+  async function withDeletions<Result>(
+    ownerId: string,
+    change: (history: History, tombstoneFor: TombstoneFor) => Promise<Result>,
+  ): Promise<Result> {
+    const audioKeys: string[] = [];
+    const tombstoneFor: TombstoneFor = (id, before) => {
+      if (before?.audioKey) audioKeys.push(before.audioKey);
+      return { before, after: deletedEntry(id, now()) };
+    };
+    const attempt = () => repository.withLock(ownerId, (history) => change(history, tombstoneFor));
+    const result = await attempt().catch(async (error: unknown) => {
+      if (!isDiskFull(error)) throw error;
+      // Only then does the audio go first, to make room for the tombstones.
+      await audioStore.delete(audioKeys.splice(0));
+      return attempt();
+    });
+    await looseAudio.erase(audioKeys);
+    return result;
+  }
 
   return {
     list: async (ownerId, since) =>
@@ -44,29 +70,23 @@ export function createSync(attachments: Attachments, storage: Storage): Sync {
     },
 
     async remove(ownerId, id) {
-      const { tombstone, audioKey } = await repository.withLock(ownerId, async (history) => {
+      const tombstone = await withDeletions(ownerId, async (history, tombstoneFor) => {
         const before = await history.find(id);
-        if (before?.state === 'deleted') return { tombstone: before };
+        if (before?.state === 'deleted') return before;
         if (!before) requireRoom(history.usage, limits, 'deleted');
-        const tombstone = await history.save({ before, after: deletedEntry(id, now()) });
-        return { tombstone, audioKey: before?.audioKey };
+        return history.save(tombstoneFor(id, before));
       });
-      await looseAudio.erase([audioKey]);
       return toRecord(ownerId, tombstone);
     },
 
     // In short transactions, between which other requests are served.
     async removeAll(ownerId) {
       for (let count = 0, lastId = ''; ;) {
-        const removed = await repository.withLock(ownerId, async (history) => {
+        const removed = await withDeletions(ownerId, async (history, tombstoneFor) => {
           const live = await history.listLiveAfter(lastId);
-          await history.saveAll(
-            live.map((before) => ({ before, after: deletedEntry(before.id, now()) })),
-          );
-          return live;
+          return history.saveAll(live.map((before) => tombstoneFor(before.id, before)));
         });
         if (removed.length === 0) return count;
-        await looseAudio.erase(removed.map(({ audioKey }) => audioKey));
         count += removed.length;
         lastId = removed[removed.length - 1].id;
       }
