@@ -34,23 +34,30 @@ export function ResultScreen({ id }: { id: string }): ReactElement {
     leavePage('/history');
   }
 
+  async function remove(doomed: LocalAnalysis): Promise<void> {
+    setIsLeaving(true);
+    if (await deleteAnalysis(doomed)) leave();
+    else setIsLeaving(false);
+  }
+
   return (
     <AnalysisPlayback analysis={analysis}>
-      <PresentResult analysis={analysis} onGone={leave} />
+      <PresentResult analysis={analysis} onDelete={() => remove(analysis)} onLeave={leave} />
     </AnalysisPlayback>
   );
 }
 
-function PresentResult(props: { analysis: LocalAnalysis; onGone: () => void }): ReactElement {
-  const { analysis, onGone } = props;
+interface PresentResultProps {
+  analysis: LocalAnalysis;
+  onDelete: () => void;
+  onLeave: () => void;
+}
+
+function PresentResult({ analysis, onDelete, onLeave }: PresentResultProps): ReactElement {
   const result = useResult(analysis);
   const { heard, chart, columns, view, scroll } = result;
   const isDone = analysis.status === 'done';
   const edit = (overlay: Editor): void => view.setState({ overlay });
-
-  async function remove(): Promise<void> {
-    if (await deleteAnalysis(analysis)) onGone();
-  }
 
   return (
     <>
@@ -60,7 +67,7 @@ function PresentResult(props: { analysis: LocalAnalysis; onGone: () => void }): 
           <ResultHeader analysis={analysis} scroll={scroll}>
             <IconButton raised icon="share" label="Share" onPress={() => edit('share')} />
             <IconButton raised icon="edit" label="Rename" onPress={() => edit('title')} />
-            <IconButton raised icon="delete" color="danger" label="Delete" onPress={remove} />
+            <IconButton raised icon="delete" color="danger" label="Delete" onPress={onDelete} />
           </ResultHeader>
         }
         summary={
@@ -72,7 +79,7 @@ function PresentResult(props: { analysis: LocalAnalysis; onGone: () => void }): 
               <AnalysisStatus
                 id={analysis.id}
                 onRetry={() => retryAnalysis(analysis.id)}
-                onLeave={onGone}
+                onLeave={onLeave}
               />
             )}
           </View>
