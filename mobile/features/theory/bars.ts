@@ -14,6 +14,8 @@ export interface Bar {
 const PAUSE_BEATS = 2.5;
 /** Free time shorter than this is left to the bar before it. */
 const SHORTEST_FREE_SEC = 1;
+/** A downbeat this near the end of the audio starts no bar. */
+const SHORTEST_BAR_SEC = 0.25;
 /** How far from a true half or double a tapped tempo may be, in octaves. */
 const TEMPO_TOLERANCE = 0.15;
 
@@ -33,7 +35,7 @@ export function songBars({ beats, chords }: Timeline, tempoRatio: number): Bar[]
     const last = bars.at(-1);
     const startSec = last?.endSec ?? 0;
     if (endSec - startSec < SHORTEST_FREE_SEC) {
-      if (last) last.endSec = Math.max(endSec, startSec);
+      if (last) last.endSec = endSec;
       return;
     }
     // A chord that spills a little over the edge of the gap is not one of its own.
@@ -55,6 +57,7 @@ export function songBars({ beats, chords }: Timeline, tempoRatio: number): Bar[]
     if (pickup.beats.length > 0) bars.push({ ...pickup, number: isOpening ? 0 : ++number });
     for (const bar of counted) bars.push({ ...bar, number: ++number });
   }
+  while ((bars.at(-1)?.startSec ?? -Infinity) > songEnd - SHORTEST_BAR_SEC) bars.pop();
   fillUpTo(songEnd);
   return bars;
 }

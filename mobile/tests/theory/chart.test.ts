@@ -36,6 +36,12 @@ test('bars keep their own lengths, after a pickup', () => {
   expect(read(timeline)).toEqual(['0/1 G7@0', '1/4 C@0', '2/4 (C) F@2', '3/2 B♭@0', '4/3 N.C.@0']);
 });
 
+test('a downbeat at the very end starts no bar, and the last bar ends with the audio', () => {
+  const timeline = writtenTimeline('C . . . | .');
+  timeline.chords[0].endSec = 2.02;
+  expect(buildChart(timeline, IN_C).bars).toMatchObject([{ number: 1, endSec: 2.02 }]);
+});
+
 test('a chord is written on its nearest beat, and one shorter than a beat is not lost', () => {
   const timeline = writtenTimeline('C . . . | F . G Am');
   const [c, f, g, am] = timeline.chords;
