@@ -102,7 +102,7 @@ test('on its side, a phone shows the whole tuner above the tab bar', async ({
   await page.getByRole('radio', { name: 'Half step down' }).click();
   const parts = [
     page.getByTestId('tuner-cents'),
-    string(page, 'E4'),
+    string(page, 'E♭4'),
     button(page, 'Tuning: Half step down'),
   ];
   for (const size of [
