@@ -18,11 +18,11 @@ interface AccountGroupState {
 }
 
 function describeStanding(
-  { hasFailed, hasSynced }: SyncStanding,
+  { hasFailed, hasSynced, isDeviceFull }: SyncStanding,
   isOffline: boolean,
 ): string | null {
   if (isOffline) return 'Offline';
-  if (hasFailed) return 'Sync failed';
+  if (hasFailed) return isDeviceFull ? 'Sync failed: this device is full' : 'Sync failed';
   return hasSynced ? null : 'Syncing…';
 }
 

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { type Row, syncCursor } from '@/features/analyses/storedRow';
 import { hasErrorCode, RequestFailure } from '@/features/core/api/RequestFailure';
-import { reportUnexpected } from '@/features/core/failures';
+import { isDeviceFull, reportUnexpected } from '@/features/core/failures';
 import { createSerialQueue } from '@/features/core/serialQueue';
 
 import type { SyncAccount, SyncContext, SyncDevice } from './syncContext';
@@ -21,6 +21,8 @@ export interface SyncStatus {
   /** How long the server asked to be left alone, after the last failure. */
   retryAfterSec: number;
   isAccountFull: boolean;
+  /** The last attempt failed for want of space here. */
+  isDeviceFull: boolean;
 }
 
 const AT_REST: SyncStatus = {
@@ -30,6 +32,7 @@ const AT_REST: SyncStatus = {
   failures: 0,
   retryAfterSec: 0,
   isAccountFull: false,
+  isDeviceFull: false,
 };
 
 export interface SyncEngine {
@@ -86,6 +89,7 @@ export function createSyncEngine(device: SyncDevice): SyncEngine {
         note({
           isSyncing: false,
           failures: status.getState().failures + 1,
+          isDeviceFull: isDeviceFull(error),
           retryAfterSec: (error instanceof RequestFailure && error.retryAfterSec) || 0,
           ...(hasErrorCode(error, 'account_full') && { isAccountFull: true }),
         });

@@ -6,6 +6,7 @@ import { analysisStore } from '@/features/analyses/analysisStore';
 import { storeTake } from '@/features/record/storedDraft';
 import { useSettings } from '@/features/settings/settingsStore';
 
+import { fillStorage } from '../record/device';
 import { disk } from '../support/fakeFileSystem';
 import { setConnected } from '../support/fakeNetwork';
 import { keychain } from '../support/fakeSecureStore';
@@ -119,6 +120,14 @@ test('"Up to date" waits for the first pull', async () => {
   expect(screen.getByText('Syncing…')).toBeOnTheScreen();
   await passTime(1000);
   expect(screen.getByText('Up to date')).toBeOnTheScreen();
+});
+
+test('a sync that the device has no room for says so', async () => {
+  await server.put('ann', sampleAnalysis());
+  await storeSession('ann');
+  const undo = fillStorage();
+  await renderApp('/settings').finally(undo);
+  expect(screen.getByText('Sync failed: this device is full')).toBeOnTheScreen();
 });
 
 test('a full account is explained, until a deletion makes room', async () => {
