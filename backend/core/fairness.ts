@@ -86,7 +86,7 @@ interface Line {
 }
 
 /** Work as short as an ordinary write needs no rest after it. */
-const SHORT_WORK_MS = 4;
+const SHORT_WORK_MS = 8;
 const LONGEST_REST_MS = 50;
 
 /** How long to wait until the thread has been idle for as long as it was busy. */

@@ -15,6 +15,9 @@ export async function drain(request: IncomingMessage, maxBytes: number): Promise
     request.unpipe().on('data', (chunk: Buffer) => {
       bytes += chunk.length;
       if (bytes > maxBytes) resolve(false);
+      // Unchecked, each refused upload would be read megabytes at a time while others wait.
+      request.pause();
+      setImmediate(() => request.resume());
     });
     request.resume();
   });
