@@ -5,10 +5,11 @@ import { execFileSync } from 'node:child_process';
 import { act, fireEvent } from '@testing-library/react-native';
 import { registerCSS } from 'react-native-css-interop/test';
 
+import { SETTLE_MS } from '@/components/tapGuard';
 import { useSettings } from '@/features/settings/settingsStore';
 import { PALETTES } from '@/theme/palettes';
 
-import { press, renderApp, screen } from '../support/renderApp';
+import { passTime, press, renderApp, screen } from '../support/renderApp';
 import { sampleAnalysis } from '../support/sampleAnalysis';
 
 // The other screen tests ignore class names. These turn them into styles as a phone build does.
@@ -33,6 +34,10 @@ test('classes become sizes and colours, which follow the theme', async () => {
     borderRadius: 14,
     backgroundColor: PALETTES.light['accent-fill'],
   });
+
+  expect(choose()).toHaveStyle({ pointerEvents: 'none' });
+  await passTime(SETTLE_MS);
+  expect(choose()).not.toHaveStyle({ pointerEvents: 'none' });
 
   fireEvent(choose(), 'pressIn');
   expect(choose()).toHaveStyle({ opacity: expect.closeTo(0.7) });
