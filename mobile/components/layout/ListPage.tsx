@@ -11,6 +11,8 @@ import { usePagePadding } from './pageMetrics';
 const COLUMN = 'w-full max-w-[640px] self-center';
 // FlashList would otherwise hold the old first row in place, and hide a new one above it.
 const FOLLOW_NEW_ROWS = { disabled: true };
+/** FlashList's default on phones. A browser's is twice that, and a search redraws all those rows. */
+const DRAW_DISTANCE = 250;
 
 /** A page that draws only the rows in view. Each row is wrapped in a `ListCell`. */
 export function ListPage<Item>({
@@ -27,6 +29,7 @@ export function ListPage<Item>({
           contentContainerStyle={padding}
           progressViewOffset={padding.paddingTop}
           maintainVisibleContentPosition={FOLLOW_NEW_ROWS}
+          drawDistance={DRAW_DISTANCE}
           keyboardShouldPersistTaps="handled"
           // In a browser any scroll counts as a drag, also the one that a shorter list causes.
           keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { sortAnalyses } from '@/features/history/historyItems';
 import { searchFor } from '@/features/history/search';
