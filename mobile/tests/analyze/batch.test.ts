@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
+import { beginSession, endSession } from '@/features/account/sessionStore';
 import { analysisStore } from '@/features/analyses/analysisStore';
 import { cancelAnalyses, useJobs } from '@/features/analyses/pipeline';
 
@@ -131,4 +132,16 @@ test('a list that ends on another tab takes no screen, and says so on return', a
   expect(screen).toHavePathname('/settings');
   await press('Analyze', 'tab');
   expect(summary()).toHaveTextContent(/Finished2 of 2/);
+});
+
+test('the next account on the phone sees nothing of the list', async () => {
+  await act(() => beginSession({ userId: 'ann', idToken: 'ann' }, 'ann@example.com'));
+  await choose(['Private.mp3', 'Private too.aiff']);
+  await passTime(FILE_MS);
+  await act(() => endSession({ keepsHistory: true }));
+  expectListed(/PrivateA minor/, /Private too/);
+
+  await act(() => beginSession({ userId: 'bob', idToken: 'bob' }, 'bob@example.com'));
+  expect(screen.queryByText(/Private/)).toBeNull();
+  expect(await AsyncStorage.getItem('batch')).toBeNull();
 });
