@@ -31,6 +31,7 @@ export interface Piece extends Band {
 }
 
 const SONG_SEC = 30;
+const WHOLE_SONG_SEC = 240;
 const MODULATIONS = [1, 1, 2, 2, 2, 3, -3, -2, 4, 5, 7];
 
 const drawMode = (minorShare: number, chance: Chance): Mode =>
@@ -52,8 +53,8 @@ function inAnyKey(sheet: Sheet, modulationChance: number, chance: Chance): Sheet
   return { ...sheet, bars };
 }
 
-/** Half a minute from anywhere in a real song's chart, at about its own tempo. */
-function bandFromChart(charts: Sheet[], chance: Chance): Band {
+/** So many seconds from anywhere in a real song's chart, at about its own tempo. */
+function bandFromChart(charts: Sheet[], chance: Chance, seconds = SONG_SEC): Band {
   const mode = drawMode(0.3, chance);
   const chart = chance.pick(charts.filter(({ bars }) => bars[0].key.mode === mode));
   const bpm = (chart.bpm ?? 120) * chance.between(0.92, 1.08);
@@ -64,7 +65,7 @@ function bandFromChart(charts: Sheet[], chance: Chance): Band {
     Math.max(0, groove.bpm[0] - bpm, bpm - groove.bpm[1]);
   const least = Math.min(...GROOVES.map(misfit));
   const groove = chance.pick(GROOVES.filter((other) => misfit(other) === least));
-  const barCount = Math.ceil((SONG_SEC * bpm) / 60 / beatsPerBar);
+  const barCount = Math.ceil((seconds * bpm) / 60 / beatsPerBar);
   const first = chance.below(Math.max(1, chart.bars.length - barCount));
   const excerpt = { ...chart, bpm, bars: chart.bars.slice(first, first + barCount) };
   return { sheet: inAnyKey(excerpt, 0.08, chance), groove, chance };
@@ -128,8 +129,8 @@ const pieceOf = (band: Band, parts: Part[], isSequenced: boolean): Piece => ({
   isSequenced,
 });
 
-function composeSong(charts: Sheet[], chance: Chance): Piece {
-  const [band, idiom] = drawBand(charts, chance);
+function arrange(band: Band, idiom: Idiom): Piece {
+  const { chance } = band;
   const compings: Comping[] =
     idiom === 'riff'
       ? ['power', 'power', 'block', 'skank']
@@ -158,6 +159,13 @@ function composeSong(charts: Sheet[], chance: Chance): Piece {
   if (chance.happens(0.2)) parts.push(sing(band));
   return pieceOf(band, parts, chance.happens(0.5));
 }
+
+const composeSong = (charts: Sheet[], chance: Chance): Piece =>
+  arrange(...drawBand(charts, chance));
+
+/** Longer than any window of the networks, so it serves only to measure them. */
+export const composeWholeSong = (charts: Sheet[], chance: Chance): Piece =>
+  arrange(bandFromChart(charts, chance, WHOLE_SONG_SEC), 'song');
 
 /** One guitar or piano, often slow or in three, where the chords' pace must tell the tempo. */
 function composeSolo(charts: Sheet[], chance: Chance): Piece {

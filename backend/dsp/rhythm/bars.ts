@@ -10,7 +10,7 @@ const METERS = [
   { length: 5, cost: 0.15 },
   { length: 7, cost: 0.15 },
 ];
-export const B = { short: 7, change: 1 };
+export const B = { short: 11, change: 2.5 };
 
 /** Viterbi over the places in a bar. At a cost, a bar may end early. */
 function countIn(length: number, evidence: number[]): { score: number; places: number[] } {

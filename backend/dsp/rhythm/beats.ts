@@ -8,9 +8,10 @@ export interface TrackedBeat {
   downbeatStrength: number;
 }
 
-export const T = { sway: 0.025, cap: 5, pull: 25, floor: 0.02, down: 0.3, range: 1.35, faint: 0.1 };
+export const T = { sway: 0.015, cap: 5, pull: 40, floor: 0.04, down: 0.7, range: 1.35, faint: 0.1 };
 /** The chance of a beat at which placing one neither gains nor loses. */
 const NEUTRAL_CHANCE = 0.25;
+const PULSE_REACH = 3;
 /** 40 dB under the loud parts. */
 const SILENT_LEVEL = 0.01;
 /** The count goes on through a shorter silence. */
@@ -70,11 +71,16 @@ function bestSteps(gains: Float32Array, period: number): number[] {
   return steps.reverse();
 }
 
-/** The top of the parabola through the beat's logits, which places it between steps. */
+/** The center of the beat's pulse, which places it between steps. */
 function exactStep(pulses: Float32Array, step: number): number {
-  const [before, at, after] = [-2, 0, 2].map((offset) => pulses[2 * step + offset]);
-  const bend = before - 2 * at + after;
-  return bend < 0 ? step + Math.max(-1, Math.min(1, (before - after) / (2 * bend))) : step;
+  const reach = Math.min(PULSE_REACH, step, pulses.length / 2 - 1 - step);
+  let [moment, total] = [0, Number.MIN_VALUE];
+  for (let offset = -reach; offset <= reach; offset++) {
+    const weight = sigmoid(pulses[2 * (step + offset)]) ** 2;
+    moment += weight * offset;
+    total += weight;
+  }
+  return step + moment / total;
 }
 
 /** Leaves out the count before the music, after it and through its long pauses. */
