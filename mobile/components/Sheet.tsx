@@ -7,9 +7,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { CuedScrollView } from './CuedScrollView';
 import { IconButton } from './IconButton';
+import { PageTitle } from './layout/PageTitle';
 import { useIsLandscapePhone } from './layout/useIsLandscapePhone';
 import { Overlay } from './Overlay';
-import { Text } from './Text';
 
 interface SheetProps {
   title: string;
@@ -62,16 +62,7 @@ export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps
                 className="mt-2 h-[5px] w-11 self-center rounded-full bg-faint opacity-50"
               />
               <View className={`flex-row items-start gap-3 px-5 ${isRoomy ? 'py-2' : 'pb-1'}`}>
-                <View className="flex-1">
-                  <Text role="heading" aria-level={2} variant="heading">
-                    {title}
-                  </Text>
-                  {subtitle && (
-                    <Text variant="subtitle" tone="faint">
-                      {subtitle}
-                    </Text>
-                  )}
-                </View>
+                <PageTitle level={2} title={title} subtitle={subtitle} />
                 <IconButton raised icon="close" label="Close" onPress={onClose} />
               </View>
             </View>

@@ -8,10 +8,12 @@ export interface PageTitleProps {
   subtitle?: string;
 }
 
-export function PageTitle({ title, subtitle }: PageTitleProps): ReactElement {
+/** A page's heading is of level 1, and a sheet's of level 2. */
+export function PageTitle(props: PageTitleProps & { level?: 1 | 2 }): ReactElement {
+  const { title, subtitle, level = 1 } = props;
   return (
-    <View className="gap-0.5 pb-1">
-      <Text role="heading" aria-level={1} variant="title">
+    <View className={level === 1 ? 'gap-0.5 pb-1' : 'flex-1'}>
+      <Text role="heading" aria-level={level} variant={level === 1 ? 'title' : 'heading'}>
         {title}
       </Text>
       {subtitle && (
