@@ -104,7 +104,7 @@ export function buildChart(timeline: Timeline, settings: ChartSettings): Chart {
   ];
   return {
     hasBars: bars.some(({ number }) => number !== null),
-    bars: withoutSilentEnds(filled),
+    bars: withoutIdlePickup(withoutSilentEnds(filled)),
     changes,
     key,
     shapeKey,
@@ -172,4 +172,15 @@ function fillBars(bars: Bar[], changes: ChordChange[]): ChartBar[] {
 function withoutSilentEnds(bars: ChartBar[]): ChartBar[] {
   const isKept = (bar: ChartBar): boolean => !!bar.number || bar.chords.some(({ chord }) => chord);
   return bars.slice(Math.max(bars.findIndex(isKept), 0), bars.findLastIndex(isKept) + 1);
+}
+
+/** One beat of the first bar's own chord says nothing, and would take a whole row. */
+function withoutIdlePickup(bars: ChartBar[]): ChartBar[] {
+  const [pickup, first, ...rest] = bars;
+  const isIdle = pickup?.number === 0 && pickup.beats.length === 1 && pickup.chords.length === 1;
+  if (!isIdle || !first?.chords[0].isHeld) return bars;
+  return [
+    { ...first, chords: first.chords.map((chord) => ({ ...chord, isHeld: false })) },
+    ...rest,
+  ];
 }

@@ -36,6 +36,10 @@ test('bars keep their own lengths, after a pickup', () => {
   expect(read(timeline)).toEqual(['0/1 G7@0', '1/4 C@0', '2/4 (C) F@2', '3/2 B♭@0', '4/3 N.C.@0']);
 });
 
+test('a one-beat pickup on the first bar’s chord is left out', () => {
+  expect(read(writtenTimeline('C | . . F .', { pickup: true }))).toEqual(['1/4 C@0 F@2']);
+});
+
 test('a downbeat at the very end starts no bar, and the last bar ends with the audio', () => {
   const timeline = writtenTimeline('C . . . | .');
   timeline.chords[0].endSec = 2.02;
