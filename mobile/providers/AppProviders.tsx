@@ -8,8 +8,8 @@ import { loadSession } from '@/features/account/sessionStore';
 import { analysisStore, forgetAudioLeftBehind, jobQueue } from '@/features/analyses/analysisStore';
 import { resumeAnalyses } from '@/features/analyses/pipeline';
 import { clock } from '@/features/core/clock';
+import { watchNetwork } from '@/features/core/deviceState';
 import { reportUnexpected } from '@/features/core/failures';
-import { watchNetwork } from '@/features/core/network';
 import { loadSettings } from '@/features/settings/settingsStore';
 
 import { ChosenTheme } from './ChosenTheme';

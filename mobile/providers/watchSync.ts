@@ -8,9 +8,8 @@ import {
 import { analysisStore, jobQueue } from '@/features/analyses/analysisStore';
 import { observeApi } from '@/features/core/api/client';
 import { clock } from '@/features/core/clock';
+import { useIsForeground, useIsOffline } from '@/features/core/deviceState';
 import { reportUnexpected } from '@/features/core/failures';
-import { useIsForeground } from '@/features/core/foreground';
-import { useIsOffline } from '@/features/core/network';
 import { claimTakes } from '@/features/record/draftStore';
 import { syncEngine } from '@/features/sync/syncEngine';
 import { needsAudioUpload, needsPush } from '@/features/sync/syncRules';

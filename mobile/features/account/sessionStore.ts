@@ -6,8 +6,8 @@ import { create } from 'zustand';
 import { hasErrorCode } from '@/features/core/api/RequestFailure';
 import { reportUnexpected } from '@/features/core/failures';
 import { secureStorage } from '@/features/core/secureStorage';
-import { createSerialQueue } from '@/features/core/serialQueue';
 import { storedValue } from '@/features/core/storedValue';
+import { createSerialQueue } from '@/features/core/tasks';
 
 import { revokeToken } from './api';
 

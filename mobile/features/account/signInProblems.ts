@@ -1,6 +1,6 @@
 import { RequestFailure } from '@/features/core/api/RequestFailure';
 import { isDeviceFull, reportUnexpected } from '@/features/core/failures';
-import { formatCount } from '@/features/core/formatCount';
+import { formatCount } from '@/features/core/format';
 
 export interface Problem {
   title: string;

@@ -4,7 +4,7 @@ import { useRef, useState } from 'react';
 
 import { leavePage } from '@/components/layout/HeaderButtons';
 import { hasErrorCode } from '@/features/core/api/RequestFailure';
-import { useIsOffline } from '@/features/core/network';
+import { useIsOffline } from '@/features/core/deviceState';
 
 import { requestCode, verifyCode } from './api';
 import { beginSession, useSession } from './sessionStore';

@@ -3,7 +3,6 @@ import type { AsyncStorageStatic } from '@react-native-async-storage/async-stora
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 
-import { createSerialQueue } from '@/features/core/serialQueue';
 import {
   decodeValue,
   encodeValue,
@@ -12,6 +11,7 @@ import {
   storedValue,
   type ValueStorage,
 } from '@/features/core/storedValue';
+import { createSerialQueue } from '@/features/core/tasks';
 
 import { asUnsent, type LocalAnalysis } from './localAnalysis';
 import {

@@ -1,6 +1,6 @@
 import type { Key } from '@key-and-tempo/contract';
 
-import { formatCount } from '@/features/core/formatCount';
+import { formatCount } from '@/features/core/format';
 import { detectedKey } from '@/features/theory/chart';
 import { keyName } from '@/features/theory/keys';
 

@@ -8,7 +8,7 @@ import { clock } from '@/features/core/clock';
 import { isDeviceFull, reportUnexpected } from '@/features/core/failures';
 import { audioSize, removeAudio } from '@/features/core/files/audioFiles';
 import { newId } from '@/features/core/newId';
-import { createSerialQueue } from '@/features/core/serialQueue';
+import { createSerialQueue } from '@/features/core/tasks';
 
 import { analysisStore, jobQueue, visibleAnalyses } from './analysisStore';
 import { analyzeStoredAudio, postAnalysis } from './api';

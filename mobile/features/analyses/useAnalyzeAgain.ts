@@ -1,7 +1,7 @@
 import { ANALYZER_VERSION } from '@key-and-tempo/contract';
 
 import { tokenFor, useSession } from '@/features/account/sessionStore';
-import { useIsOffline } from '@/features/core/network';
+import { useIsOffline } from '@/features/core/deviceState';
 
 import type { FailureCode, LocalAnalysis } from './localAnalysis';
 import { type Job, retryAnalysis, useJobs, useRepeatFailures } from './pipeline';

@@ -2,9 +2,9 @@ import { useMemo } from 'react';
 
 import { tokenFor, useSession } from '@/features/account/sessionStore';
 import { openRemoteAudio } from '@/features/core/api/remoteAudio';
+import { useIsOffline } from '@/features/core/deviceState';
 import { openAudio } from '@/features/core/files/audioFiles';
 import type { OpenAudio } from '@/features/core/files/types';
-import { useIsOffline } from '@/features/core/network';
 
 import type { LocalAnalysis } from './localAnalysis';
 

@@ -2,8 +2,8 @@ import { ANALYZER_VERSION, MAX_ANALYZED_SEC, type Timeline } from '@key-and-temp
 import { useEffect, useMemo, useState } from 'react';
 
 import { tokenFor, useSession } from '@/features/account/sessionStore';
+import { useIsOffline } from '@/features/core/deviceState';
 import { reportUnexpected } from '@/features/core/failures';
-import { useIsOffline } from '@/features/core/network';
 
 import { analysisStore } from './analysisStore';
 import { getTimeline } from './api';

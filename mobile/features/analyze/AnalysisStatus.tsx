@@ -16,7 +16,7 @@ import {
 } from '@/features/analyses/describeAnalysis';
 import type { LocalAnalysis } from '@/features/analyses/localAnalysis';
 import { type Job, useJobs } from '@/features/analyses/pipeline';
-import { useIsOffline } from '@/features/core/network';
+import { useIsOffline } from '@/features/core/deviceState';
 import { useTheme } from '@/theme/ThemeScope';
 
 import { canRetry, describeFailure } from './failures';

@@ -10,7 +10,7 @@ import { Page } from '@/components/layout/Page';
 import { PageTitle } from '@/components/layout/PageTitle';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
-import { formatCount } from '@/features/core/formatCount';
+import { formatCount } from '@/features/core/format';
 
 import { AnalysisStatus } from './AnalysisStatus';
 import { BatchRow } from './BatchRow';

@@ -9,7 +9,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { LocalAnalysis } from '@/features/analyses/localAnalysis';
 import { type Job, retryAnalysis, useJobs } from '@/features/analyses/pipeline';
-import { useIsOffline } from '@/features/core/network';
+import { useIsOffline } from '@/features/core/deviceState';
 
 import { canRetry, describeFailure, type Failure } from './failures';
 import { Findings, WheelBadge } from './Findings';

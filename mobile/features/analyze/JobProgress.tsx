@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Text } from '@/components/Text';
 import type { Pause } from '@/features/analyses/jobQueue';
 import { type Job, useJobs, useQueuePause } from '@/features/analyses/pipeline';
-import { formatDuration } from '@/features/core/formatDuration';
-import { useIsOffline } from '@/features/core/network';
+import { useIsOffline } from '@/features/core/deviceState';
+import { formatDuration } from '@/features/core/format';
 import { useScreenAwake } from '@/features/core/useScreenAwake';
 
 export function describeJob({ phase, uploaded }: Job): string {

@@ -4,10 +4,10 @@ import { useRef, useState } from 'react';
 import { useSession } from '@/features/account/sessionStore';
 import { failureCodeOf } from '@/features/analyses/localAnalysis';
 import { type AudioInput, startAnalyses } from '@/features/analyses/pipeline';
+import { useIsOffline } from '@/features/core/deviceState';
 import { pickFiles } from '@/features/core/files/pickFiles';
 import type { PickedFile } from '@/features/core/files/types';
-import { formatCount } from '@/features/core/formatCount';
-import { useIsOffline } from '@/features/core/network';
+import { formatCount } from '@/features/core/format';
 
 import { describeFailureCode, type Failure, UNREADABLE } from './failures';
 import { type AnalysisRun, useAnalysisRun } from './useAnalysisRun';

@@ -1,7 +1,7 @@
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 
-import { inBatches } from './inBatches';
+import { inBatches } from './tasks';
 
 const FORMAT_VERSION = 2;
 /** On a phone, `multiGet` takes time in the square of its number of keys. */

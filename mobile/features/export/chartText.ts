@@ -7,7 +7,7 @@ import {
   describeKey,
 } from '@/features/analyses/describeAnalysis';
 import type { LocalAnalysis } from '@/features/analyses/localAnalysis';
-import { formatDuration } from '@/features/core/formatDuration';
+import { formatDuration } from '@/features/core/format';
 import { fittingCapo, shapesName } from '@/features/theory/capo';
 import { buildChart, type Chart, type ChartBar } from '@/features/theory/chart';
 import { chordSymbol } from '@/features/theory/chords';

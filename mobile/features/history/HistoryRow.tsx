@@ -15,7 +15,7 @@ import type { LocalAnalysis } from '@/features/analyses/localAnalysis';
 import { retryAnalysis, useJobs } from '@/features/analyses/pipeline';
 import { canRetry, describeFailure } from '@/features/analyze/failures';
 import { Findings, WheelBadge } from '@/features/analyze/Findings';
-import { useIsOffline } from '@/features/core/network';
+import { useIsOffline } from '@/features/core/deviceState';
 
 import type { AnalysisItem } from './historyItems';
 import { SwipeToDelete } from './SwipeToDelete';

@@ -5,8 +5,7 @@ import { askUser } from '@/components/Prompts';
 import { accountId, useSession } from '@/features/account/sessionStore';
 import { useVisibleAnalyses } from '@/features/analyses/analysisStore';
 import { countAnalyses } from '@/features/analyses/describeAnalysis';
-import { useIsForeground } from '@/features/core/foreground';
-import { useIsOffline } from '@/features/core/network';
+import { useIsForeground, useIsOffline } from '@/features/core/deviceState';
 import { shareAsCsv } from '@/features/export/share';
 import { syncEngine, useSyncStanding } from '@/features/sync/syncEngine';
 

@@ -12,7 +12,7 @@ import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { AudioOpener } from '@/features/analyses/useAudioSource';
-import { useIsForeground } from '@/features/core/foreground';
+import { useIsForeground } from '@/features/core/deviceState';
 import { useScreenAwake } from '@/features/core/useScreenAwake';
 
 import { watchUnplugging } from './headphones';

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
-import { formatDuration } from '@/features/core/formatDuration';
+import { formatDuration } from '@/features/core/format';
 import { useTheme } from '@/theme/ThemeScope';
 import { useTextScale } from '@/theme/useTextScale';
 

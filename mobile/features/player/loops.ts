@@ -1,4 +1,4 @@
-import { formatDuration } from '@/features/core/formatDuration';
+import { formatDuration } from '@/features/core/format';
 
 import { clamp, isWithin, MIN_LOOP_SEC, type Span } from './playbackState';
 

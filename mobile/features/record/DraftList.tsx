@@ -12,7 +12,7 @@ import { Text } from '@/components/Text';
 import { TitleDialog } from '@/components/TitleDialog';
 import { explainUnsaved } from '@/features/analyses/analysisActions';
 import { openAudio } from '@/features/core/files/audioFiles';
-import { formatDuration } from '@/features/core/formatDuration';
+import { formatDuration } from '@/features/core/format';
 import { shareTake } from '@/features/export/share';
 import { Player } from '@/features/player/Player';
 

@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { Text } from '@/components/Text';
-import { formatDuration } from '@/features/core/formatDuration';
+import { formatDuration } from '@/features/core/format';
 
 import { LevelMeter } from './LevelMeter';
 import { describeLength, ENOUGH_SEC } from './messages';

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { accountId, isVisibleTo, useSession, viewerId } from '@/features/account/sessionStore';
 import { analysisStore } from '@/features/analyses/analysisStore';
 import { audioSize, removeAudio } from '@/features/core/files/audioFiles';
-import { createSerialQueue } from '@/features/core/serialQueue';
+import { createSerialQueue } from '@/features/core/tasks';
 
 import { salvageAudio } from './recorder/deviceRecorder';
 import type { Measurement } from './recorder/types';

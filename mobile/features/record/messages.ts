@@ -1,7 +1,7 @@
 import { MIN_DURATION_SEC } from '@key-and-tempo/contract';
 
 import type { IconName } from '@/components/Icon';
-import { formatDuration } from '@/features/core/formatDuration';
+import { formatDuration } from '@/features/core/format';
 import type { Hue } from '@/theme/palettes';
 
 import type { Ending, StopReason } from './recordingMachine';

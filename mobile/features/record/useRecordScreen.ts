@@ -5,11 +5,10 @@ import { confirmRemoval } from '@/components/Prompts';
 import { useAnalysis } from '@/features/analyses/analysisStore';
 import { DEVICE_FULL } from '@/features/analyze/failures';
 import { type AnalysisRun, useAnalysisRun } from '@/features/analyze/useAnalysisRun';
-import { useIsForeground } from '@/features/core/foreground';
-import { formatDuration } from '@/features/core/formatDuration';
+import { useIsForeground, useIsOffline } from '@/features/core/deviceState';
+import { formatDuration } from '@/features/core/format';
 import { watchForPermission } from '@/features/core/microphone/permission';
 import type { MicrophoneProblem } from '@/features/core/microphone/problem';
-import { useIsOffline } from '@/features/core/network';
 import { useScreenAwake } from '@/features/core/useScreenAwake';
 
 import { draftAsInput, draftTitle } from './describeDraft';

@@ -10,7 +10,7 @@ import {
 import { encodeRow, isAnalysis } from '@/features/analyses/storedRow';
 import { audioSize } from '@/features/core/files/audioFiles';
 import { storedAudioBytes } from '@/features/core/files/storedBytes';
-import { formatCount } from '@/features/core/formatCount';
+import { formatCount } from '@/features/core/format';
 import { readTakes } from '@/features/record/storedDraft';
 
 /** Such as "2 analyses, 1 change and 3 audio files". Null when the server has everything. */

@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 import { useSession } from '@/features/account/sessionStore';
 import { analysisStore } from '@/features/analyses/analysisStore';
 import { type Row, rowsOf } from '@/features/analyses/storedRow';
-import { formatCount } from '@/features/core/formatCount';
-import { useIsOffline } from '@/features/core/network';
+import { useIsOffline } from '@/features/core/deviceState';
+import { formatCount } from '@/features/core/format';
 import { type SyncStanding, useSyncStanding } from '@/features/sync/syncEngine';
 import { needsAudioUpload, needsPush, needsTimelineUpload } from '@/features/sync/syncRules';
 

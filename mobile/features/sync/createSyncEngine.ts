@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { type Row, syncCursor } from '@/features/analyses/storedRow';
 import { hasErrorCode, RequestFailure } from '@/features/core/api/RequestFailure';
 import { isDeviceFull, reportUnexpected } from '@/features/core/failures';
-import { createSerialQueue } from '@/features/core/serialQueue';
+import { createSerialQueue } from '@/features/core/tasks';
 
 import type { SyncAccount, SyncContext, SyncDevice } from './syncContext';
 import { checkRecords, pull, push } from './syncRecords';

@@ -9,7 +9,7 @@ import {
   syncCursor,
 } from '@/features/analyses/storedRow';
 import { hasErrorCode } from '@/features/core/api/RequestFailure';
-import { inBatches } from '@/features/core/inBatches';
+import { inBatches } from '@/features/core/tasks';
 
 import { callerOf, storeAnswers, type SyncContext } from './syncContext';
 import { afterAnswers, afterList, needsPush } from './syncRules';

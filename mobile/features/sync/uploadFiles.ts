@@ -6,7 +6,7 @@ import { isAnalysis, type Row, rowsOf } from '@/features/analyses/storedRow';
 import type { Caller } from '@/features/core/api/client';
 import { hasErrorCode, RequestFailure } from '@/features/core/api/RequestFailure';
 import { reportUnexpected } from '@/features/core/failures';
-import { inBatches } from '@/features/core/inBatches';
+import { inBatches } from '@/features/core/tasks';
 
 import { callerOf, storeAnswers, type SyncContext } from './syncContext';
 import { afterAnswers, afterLoss, needsAudioUpload, needsTimelineUpload } from './syncRules';

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useReducer, useState } from 'react';
 
-import { useIsForeground } from '@/features/core/foreground';
+import { useIsForeground } from '@/features/core/deviceState';
 import { usePcmStream } from '@/features/core/microphone/pcmStream';
 import {
   askForMicrophone,

@@ -10,7 +10,7 @@ import {
   startAnalysis,
 } from '@/features/analyses/pipeline';
 import { reportError } from '@/features/core/crashReports';
-import { useIsOffline } from '@/features/core/network';
+import { useIsOffline } from '@/features/core/deviceState';
 
 import { disk } from '../support/fakeFileSystem';
 import { SAMPLE_TIMELINE } from '../support/sampleAnalysis';

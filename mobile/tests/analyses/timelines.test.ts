@@ -4,7 +4,7 @@ import { useSession } from '@/features/account/sessionStore';
 import { analysisStore, jobQueue, useAnalysis } from '@/features/analyses/analysisStore';
 import { useAnalyzeAgain } from '@/features/analyses/useAnalyzeAgain';
 import { useTimeline } from '@/features/analyses/useTimeline';
-import { useIsOffline } from '@/features/core/network';
+import { useIsOffline } from '@/features/core/deviceState';
 import { syncEngine } from '@/features/sync/syncEngine';
 
 import { disk } from '../support/fakeFileSystem';

@@ -2,7 +2,7 @@ import { act, fireEvent, within } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { analysisStore } from '@/features/analyses/analysisStore';
-import { useIsForeground } from '@/features/core/foreground';
+import { useIsForeground } from '@/features/core/deviceState';
 import { asItems, sortAnalyses } from '@/features/history/historyItems';
 
 import { disk } from '../support/fakeFileSystem';

@@ -1,7 +1,7 @@
 import { act, fireEvent } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { useIsForeground } from '@/features/core/foreground';
+import { useIsForeground } from '@/features/core/deviceState';
 
 import { players } from '../support/fakeAudioPlayer';
 import { playableSec } from '../support/fakeAudioRecorder';

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState, Platform } from 'react-native';
 
-import { useIsForeground } from '@/features/core/foreground';
+import { useIsForeground } from '@/features/core/deviceState';
 import { useDrafts } from '@/features/record/draftStore';
 import { useRecording } from '@/features/record/recordingFlow';
 import { IDLE } from '@/features/record/recordingMachine';

@@ -2,7 +2,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { act } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
-import { useIsForeground } from '@/features/core/foreground';
+import { useIsForeground } from '@/features/core/deviceState';
 import { useTunerStore } from '@/features/tuner/tunerStore';
 
 import { recorders } from '../support/fakeAudioRecorder';

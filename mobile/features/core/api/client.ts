@@ -2,7 +2,7 @@ import { errorBodySchema, STATUS_BY_ERROR_CODE } from '@key-and-tempo/contract';
 import type { z } from 'zod';
 
 import { reportUnexpected } from '../failures';
-import { useIsOffline } from '../network';
+import { useIsOffline } from '../deviceState';
 import { API_URL } from './address';
 import { RequestFailure, type RequestFailureCode } from './RequestFailure';
 import { resumeOnReturn } from './resumeOnReturn';

@@ -1,4 +1,4 @@
-import { useIsForeground } from '../foreground';
+import { useIsForeground } from '../deviceState';
 import { RequestFailure } from './RequestFailure';
 
 const LOST_CONNECTION = ['offline', 'unreachable', 'timeout'];

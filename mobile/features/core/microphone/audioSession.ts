@@ -1,6 +1,6 @@
 import { setAudioModeAsync } from 'expo-audio';
 
-import { createSerialQueue } from '../serialQueue';
+import { createSerialQueue } from '../tasks';
 
 /** Something that listens: a take, or the tuner. */
 export interface MicrophoneUser {

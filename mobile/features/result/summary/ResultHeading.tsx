@@ -5,7 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import type { LocalAnalysis } from '@/features/analyses/localAnalysis';
-import { formatDuration } from '@/features/core/formatDuration';
+import { formatDuration } from '@/features/core/format';
 import { useTextScale } from '@/theme/useTextScale';
 
 /** In a lower window, at normal text size, the heading shrinks to leave the key in view. */

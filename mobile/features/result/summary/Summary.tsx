@@ -13,7 +13,7 @@ import {
   describeKey,
 } from '@/features/analyses/describeAnalysis';
 import type { LocalAnalysis } from '@/features/analyses/localAnalysis';
-import { formatDuration } from '@/features/core/formatDuration';
+import { formatDuration } from '@/features/core/format';
 import { detectedKey } from '@/features/theory/chart';
 import { isSameKey, keyName, wheelCode } from '@/features/theory/keys';
 

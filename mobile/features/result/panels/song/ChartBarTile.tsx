@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { Touchable } from '@/components/Touchable';
-import { formatDuration } from '@/features/core/formatDuration';
+import { formatDuration } from '@/features/core/format';
 import { usePlayback, usePlaybackControls } from '@/features/player/PlaybackProvider';
 import { isWithin, type PlaybackState } from '@/features/player/playbackState';
 import { lastAtOrBefore } from '@/features/theory/bars';

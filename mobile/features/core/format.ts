@@ -1,3 +1,8 @@
+/** "1 analysis", or "5,000 analyses". */
+export function formatCount(count: number, one: string, many = `${one}s`): string {
+  return `${count.toLocaleString('en-US')} ${count === 1 ? one : many}`;
+}
+
 /** "3:07", or "1:03:07" from an hour up. */
 export function formatDuration(seconds: number): string {
   const whole = Math.max(0, Math.floor(seconds));

@@ -9,3 +9,9 @@ export function createSerialQueue(): SerialQueue {
     return result;
   };
 }
+
+export function inBatches<Item>(items: readonly Item[], size: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
+}
