@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -83,6 +83,8 @@ export function NowAndNext({ chart, width, scroll, onOpen }: NowAndNextProps): R
   );
 }
 
+const Diagram = memo(GuitarDiagram);
+
 interface ChordTileProps {
   isNow?: boolean;
   /** Undefined after the last chord. */
@@ -96,6 +98,8 @@ interface ChordTileProps {
 function ChordTile({ isNow, change, width, height, scale, onOpen }: ChordTileProps): ReactElement {
   const { colors, shadows } = useTheme();
   const chord = change?.chord ?? null;
+  // The name changes with the sound, and the costlier diagram just after it.
+  const drawn = useDeferredValue(chord);
   const label = isNow ? 'Now' : 'Next';
   const diagramSize = Math.min(height - 2 * PADDING, 0.47 * width);
   const textWidth = width - diagramSize - 2 * PADDING - 6;
@@ -133,9 +137,9 @@ function ChordTile({ isNow, change, width, height, scale, onOpen }: ChordTilePro
           )}
         </View>
       </View>
-      {chord && (
+      {drawn && (
         <View aria-hidden style={{ width: diagramSize }}>
-          <GuitarDiagram chord={chord} color={isNow ? colors.accent : colors.secondary} />
+          <Diagram chord={drawn} color={isNow ? colors.accent : colors.secondary} />
         </View>
       )}
     </Touchable>

@@ -1,14 +1,15 @@
-import { memo, type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Text } from '@/components/Text';
+import { usePlaybackControls } from '@/features/player/PlaybackProvider';
 import { lastAtOrBefore } from '@/features/theory/bars';
 import type { Chart, ChartBar } from '@/features/theory/chart';
 import { keyName, spoken } from '@/features/theory/keys';
 import { useTextScale } from '@/theme/useTextScale';
 
-import type { PanelScroll } from '../../layout/panelScroll';
+import type { PanelScroll, ScrollState } from '../../layout/panelScroll';
 import { ChartBarTile } from './ChartBarTile';
 import { BAR_GAP, type BarSize, type ChartRow, KEY_MARK_HEIGHT, layOutChart } from './chartLayout';
 import { useFollowing, visibleSpan } from './following';
@@ -32,11 +33,22 @@ export function SongChart({ chart, width, scroll }: SongChartProps): ReactElemen
   const [chartTop, setChartTop] = useState<number | null>(null);
   const onPressBar = useFollowing(layout, chartTop, scroll);
 
-  // The first frame makes do with the rows in view.
-  const margin = chartTop === null ? 0 : MOUNT_MARGIN;
-  const rowAt = (y: number): number => Math.max(lastAtOrBefore(tops, y - (chartTop ?? 0)), 0);
-  const first = useStore(scroll.store, (state) => rowAt(visibleSpan(state).top - margin));
-  const last = useStore(scroll.store, (state) => rowAt(visibleSpan(state).bottom + margin));
+  // Until it is placed, the chart makes do with one screen: the one that it is about to show.
+  const placedTop = useDeferredValue(chartTop);
+  const playback = usePlaybackControls().store;
+  const [opening] = useState(() => {
+    const { positionSec } = playback.getState();
+    const { top, bottom } = visibleSpan(scroll.store.getState());
+    const rowTop = layout.rows.findLast(({ bars }) => bars[0].startSec <= positionSec)?.top ?? 0;
+    const shift = top >= 0 && rowTop > bottom ? rowTop : 0;
+    return { top: top + shift, bottom: bottom + shift };
+  });
+  function rowAt(state: ScrollState, edge: 'top' | 'bottom', margin: number): number {
+    const y = placedTop === null ? opening[edge] : visibleSpan(state)[edge] - placedTop + margin;
+    return Math.max(lastAtOrBefore(tops, y), 0);
+  }
+  const first = useStore(scroll.store, (state) => rowAt(state, 'top', -MOUNT_MARGIN));
+  const last = useStore(scroll.store, (state) => rowAt(state, 'bottom', MOUNT_MARGIN));
 
   return (
     <View>
