@@ -5,6 +5,7 @@ import { Dimensions } from 'react-native';
 import type { LocalAnalysis } from '@/features/analyses/localAnalysis';
 import { type AnalyzeAgain, useAnalyzeAgain } from '@/features/analyses/useAnalyzeAgain';
 import { type TimelineState, useTimeline } from '@/features/analyses/useTimeline';
+import { usePlaybackControls } from '@/features/player/PlaybackProvider';
 import { buildChart, type Chart, hasChords, songKeys } from '@/features/theory/chart';
 
 import { type Columns, useColumns } from './layout/columns';
@@ -33,6 +34,7 @@ export function useResult(analysis: LocalAnalysis): Result {
   const timeline = useTimeline(analysis);
   const again = useAnalyzeAgain(analysis);
   const columns = useColumns(analysis.status === 'done');
+  const playback = usePlaybackControls().store;
   const [view] = useState(createViewStore);
   const [scroll] = useState(() => createPanelScroll(Dimensions.get('window').height));
   const heard = timeline.status === 'ready' ? timeline.timeline : null;
@@ -56,6 +58,8 @@ export function useResult(analysis: LocalAnalysis): Result {
       const { y, panelTop } = scroll.store.getState();
       const isChosen = panel === (view.getState().panel ?? firstPanel);
       view.setState({ panel });
+      // A loop's bars can be tapped only on the chart.
+      if (panel !== 'song') playback.setState({ loopChoice: null });
       // Someone who has scrolled to a passage and presses Loop must stay there.
       if (isChosen && y >= panelTop) return;
       scroll.reveal();

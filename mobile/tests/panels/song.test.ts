@@ -35,6 +35,7 @@ test('the bar, the chord now and the next follow the song, and a tap on a bar se
   await press('Play');
   await passTime(3200);
   expect(soundingBar()).toMatch(/^Bar 2/);
+  expect(screen.getAllByTestId('sounding-beat')).toHaveLength(1);
   expect(nowAndNext()).toEqual(['Now: E seventh', 'Next: A minor']);
   await press(/^Bar 4/);
   expect(song().seekTo).toHaveBeenLastCalledWith(6, 0, 0);
@@ -51,6 +52,14 @@ test('a loop is chosen on the chart, from any panel, and its first chord follows
   expect(loopedBars()).toEqual([false, true, true, false]);
   await press(/^Bar 3/);
   expect(nowAndNext()).toEqual(['Now: A minor', 'Next: D minor']);
+});
+
+test('leaving the chart gives up choosing a loop', async () => {
+  await openResult({}, IN_A_MINOR);
+  await press(/^Loop/);
+  expect(screen.getByText('Tap the first bar')).toBeOnTheScreen();
+  await press('Capo', 'radio');
+  expect(screen.queryByText('Tap the first bar')).toBeNull();
 });
 
 test('the sheet serves a chord from outside the key, and steps through the song’s', async () => {

@@ -27,11 +27,6 @@ interface ChartBarTileProps {
   onPress: (bar: ChartBar) => void;
 }
 
-/** The sounding beat's index, or −1 while the song is elsewhere. */
-function soundingBeat(bar: ChartBar, { positionSec }: PlaybackState): number {
-  return isWithin(bar, positionSec) ? Math.max(lastAtOrBefore(bar.beats, positionSec), 0) : -1;
-}
-
 function isLooped(bar: ChartBar, { loop, loopChoice }: PlaybackState): boolean {
   const span = loopChoice ? loopChoice.first : loop;
   return span !== null && isWithin(span, (bar.startSec + bar.endSec) / 2);
@@ -52,13 +47,12 @@ function spokenBar(bar: ChartBar): string {
   return `${prefix}${barName(bar)}, ${meter}${chords.join(', then ')}`;
 }
 
-/** Each bar watches the playback itself, so a beat re-renders one bar and no more. */
+/** Each bar watches the playback itself, so a barline re-renders two bars and no more. */
 export function ChartBarTile({ bar, size, onPress }: ChartBarTileProps): ReactElement {
   const { colors } = useTheme();
   const { pressBar } = usePlaybackControls();
-  const beat = usePlayback((state) => soundingBeat(bar, state));
+  const isSounding = usePlayback(({ positionSec }) => isWithin(bar, positionSec));
   const isInLoop = usePlayback((state) => isLooped(bar, state));
-  const isSounding = beat >= 0;
   const { width, height, scale } = size;
   const fitted = fitChords(bar.chords, size);
 
@@ -66,10 +60,7 @@ export function ChartBarTile({ bar, size, onPress }: ChartBarTileProps): ReactEl
   const backgroundColor = isSounding ? colors['accent-fill'] : resting;
   const ink = isSounding ? colors['on-fill'] : colors.ink;
   const faint = isSounding ? colors['on-fill'] : colors.faint;
-  const beatColor = (index: number): string => {
-    if (!isSounding) return isInLoop ? `${colors.accent}55` : colors.line;
-    return index === beat ? colors['on-fill'] : `${colors['on-fill']}55`;
-  };
+  const restingBeat = isInLoop ? `${colors.accent}55` : colors.line;
 
   return (
     <Touchable
@@ -116,16 +107,38 @@ export function ChartBarTile({ bar, size, onPress }: ChartBarTileProps): ReactEl
           </View>
         ))}
       </View>
-      <View style={styles.beats}>
-        {bar.beats.map((sec, index) => (
-          <View
-            key={sec}
-            testID={index === beat ? 'sounding-beat' : undefined}
-            style={[styles.beat, { backgroundColor: beatColor(index) }]}
-          />
-        ))}
-      </View>
+      <BeatMarks
+        bar={bar}
+        lit={colors['on-fill']}
+        unlit={isSounding ? `${colors['on-fill']}55` : restingBeat}
+      />
     </Touchable>
+  );
+}
+
+/** Apart from the tile, so that a beat re-renders these marks and no more. */
+function BeatMarks({
+  bar,
+  lit,
+  unlit,
+}: {
+  bar: ChartBar;
+  lit: string;
+  unlit: string;
+}): ReactElement {
+  const beat = usePlayback(({ positionSec }) =>
+    isWithin(bar, positionSec) ? lastAtOrBefore(bar.beats, positionSec) : -1,
+  );
+  return (
+    <View style={styles.beats}>
+      {bar.beats.map((sec, index) => (
+        <View
+          key={sec}
+          testID={index === beat ? 'sounding-beat' : undefined}
+          style={[styles.beat, { backgroundColor: index === beat ? lit : unlit }]}
+        />
+      ))}
+    </View>
   );
 }
 
