@@ -40,6 +40,8 @@ test('acceptance 11: a guest’s two items sync at sign-in, and reach a second d
 
   await test.step('a rename made offline and a deletion cross over', async () => {
     const title = `It's "<b>live</b>" 🎸`;
+    // Playing folded the summary, and Rename with it.
+    await other.getByTestId('folded-summary').click();
     await rename(other, title);
     await button(other, 'Back').click();
     await expect(historyRows(other).first()).toContainText('Waiting to sync');
