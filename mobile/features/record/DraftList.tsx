@@ -10,6 +10,7 @@ import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { TitleDialog } from '@/components/TitleDialog';
+import { NEEDS_CONNECTION } from '@/features/analyze/failures';
 import { explainUnsaved } from '@/features/analyses/analysisActions';
 import { openAudio } from '@/features/core/files/audioFiles';
 import { formatDuration } from '@/features/core/format';
@@ -22,7 +23,7 @@ import { describeShortfall } from './messages';
 import type { Draft } from './storedDraft';
 
 interface DraftActions {
-  canAnalyze: boolean;
+  isOffline: boolean;
   onAnalyze: (draft: Draft) => void;
   onDiscard: (draft: Draft) => void;
 }
@@ -53,13 +54,25 @@ export function DraftList({
   );
 }
 
+export function OfflineNotice(): ReactElement {
+  return (
+    <Notice
+      hue="caution"
+      icon="offline"
+      title={NEEDS_CONNECTION}
+      detail="Record now and analyze later."
+    />
+  );
+}
+
 function OpenDraft(props: DraftActions & { draft: Draft }): ReactElement {
-  const { draft, canAnalyze, onAnalyze, onDiscard } = props;
+  const { draft, isOffline, onAnalyze, onDiscard } = props;
   const { id, path, durationSec } = draft;
   const title = draftTitle(draft);
   const open = useCallback(() => openAudio(path), [path]);
   const renameDraft = useDrafts((state) => state.renameDraft);
   const [isRenaming, setIsRenaming] = useState(false);
+  const isTooShort = durationSec < MIN_DURATION_SEC;
   const shortfall = describeShortfall(durationSec);
   return (
     <Revealed testID="draft" className="gap-4 p-4">
@@ -73,16 +86,17 @@ function OpenDraft(props: DraftActions & { draft: Draft }): ReactElement {
         </View>
       </View>
       <Player open={open} format="m4a" durationSec={durationSec} />
-      {shortfall && <Notice {...shortfall} />}
       <View className="flex-row flex-wrap gap-3">
         <Button kind="muted" label="Discard" className="grow" onPress={() => onDiscard(draft)} />
         <Button
           label="Analyze"
           className="grow"
-          disabled={!canAnalyze || durationSec < MIN_DURATION_SEC}
+          disabled={isOffline || isTooShort}
           onPress={() => onAnalyze(draft)}
         />
       </View>
+      {/* Why Analyze is off stands by the button, since the top of the page may be out of view. */}
+      {isOffline && !isTooShort ? <OfflineNotice /> : shortfall && <Notice {...shortfall} />}
       {isRenaming && (
         <TitleDialog
           title={title}

@@ -7,10 +7,9 @@ import { MicrophoneCard } from '@/components/MicrophoneCard';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { AnalysisStatus } from '@/features/analyze/AnalysisStatus';
-import { NEEDS_CONNECTION } from '@/features/analyze/failures';
 import { openMicrophoneSettings } from '@/features/core/microphone/permission';
 
-import { DraftList } from './DraftList';
+import { DraftList, OfflineNotice } from './DraftList';
 import { DISC_CLEARANCE, RecordDisc } from './RecordDisc';
 import { RecordingStage } from './RecordingStage';
 import { useIsLandscapePhone } from '@/components/layout/useIsLandscapePhone';
@@ -32,6 +31,7 @@ export function RecordScreen(): ReactElement {
   } = useRecordScreen();
   const isLandscape = useIsLandscapePhone();
   const isBare = !problem && drafts.length === 0 && !run.id;
+  const hasDraftList = drafts.length > 0 && !run.isWorking;
   // A finished analysis opens its Result, which would cut a new take short.
   const hasDisc = !run.isWorking && !problem;
   return (
@@ -47,14 +47,7 @@ export function RecordScreen(): ReactElement {
               {messages.map((message) => (
                 <Notice key={message.title} {...message} />
               ))}
-              {isOffline && (
-                <Notice
-                  hue="caution"
-                  icon="offline"
-                  title={NEEDS_CONNECTION}
-                  detail="Record now and analyze later. Takes stay on this device."
-                />
-              )}
+              {isOffline && !hasDraftList && <OfflineNotice />}
               {problem && (
                 <MicrophoneCard
                   problem={problem}
@@ -68,12 +61,12 @@ export function RecordScreen(): ReactElement {
                   This take is safe in History.
                 </Text>
               )}
-              {drafts.length > 0 && !run.isWorking && (
+              {hasDraftList && (
                 <DraftList
                   // A new take is the one that is open.
                   key={drafts[0].id}
                   drafts={drafts}
-                  canAnalyze={!isOffline}
+                  isOffline={isOffline}
                   onAnalyze={analyze}
                   onDiscard={discard}
                 />

@@ -21,7 +21,7 @@ const STATUS = {
   saving: 'Saving…',
 };
 
-const RANGE = `Best from ${ENOUGH_SEC} seconds, up to ${MAX_TAKE_SEC / 60} minutes`;
+const RANGE = `Best from ${ENOUGH_SEC} s, up to ${MAX_TAKE_SEC / 60} min`;
 /** On a shorter screen the card is packed tightly, so that all of it shows above the disc. */
 const ROOMY_HEIGHT = 700;
 
