@@ -32,7 +32,7 @@ export function MicrophoneCard({
 }: MicrophoneCardProps): ReactElement {
   const isDenied = problem === 'denied';
   return (
-    <Card role="alert">
+    <Card flush role="alert">
       <EmptyState icon="microphoneOff" {...PROBLEMS[problem]}>
         {isDenied && <Button label="Open Settings" onPress={onOpenSettings} />}
         <Button label="Try again" kind={isDenied ? 'muted' : 'filled'} onPress={onRetry} />

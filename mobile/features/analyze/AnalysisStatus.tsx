@@ -25,7 +25,7 @@ import { describeJob, PauseNote, ProgressBar } from './JobProgress';
 interface AnalysisStatusProps {
   id: string;
   onRetry: () => void;
-  /** The user has cancelled or removed the analysis, so a page about it has nothing left to show. */
+  /** For the analysis's own page, which shows the title, and must close on Cancel or Remove. */
   onLeave?: () => void;
 }
 
@@ -36,9 +36,11 @@ export function AnalysisStatus({ id, onRetry, onLeave }: AnalysisStatusProps): R
   if (!analysis) return null;
   return (
     <Card className="gap-3">
-      <Text variant="row" numberOfLines={2}>
-        {analysis.title}
-      </Text>
+      {!onLeave && (
+        <Text variant="row" numberOfLines={2}>
+          {analysis.title}
+        </Text>
+      )}
       {job ? (
         <Working job={job} onLeave={onLeave} />
       ) : analysis.status === 'done' ? (

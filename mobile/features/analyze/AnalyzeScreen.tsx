@@ -8,6 +8,7 @@ import { Icon } from '@/components/Icon';
 import { ListPage } from '@/components/layout/ListPage';
 import { Page } from '@/components/layout/Page';
 import { PageTitle } from '@/components/layout/PageTitle';
+import { useIsLandscapePhone } from '@/components/layout/useIsLandscapePhone';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { formatCount } from '@/features/core/format';
@@ -83,12 +84,14 @@ function Privacy({ isSignedIn }: AnalyzeScreenState): ReactElement {
 }
 
 function Picker({ isOffline, refusal, run, chooseFiles }: AnalyzeScreenState): ReactElement {
-  // It shrinks under a message, so that its button stays in view on a small phone.
+  const isLandscape = useIsLandscapePhone();
   const hasNews = isOffline || refusal !== null || run.id !== null;
+  // The button must stay in view: beside the text on a low screen, and over it under a message.
+  const stacking = hasNews ? 'flex-col-reverse' : 'grow';
   return (
-    <Card className={`gap-4 ${hasNews ? '' : 'grow'}`}>
-      <View className="grow items-center justify-center gap-1 rounded-control border border-dashed border-line bg-inset p-4">
-        {!hasNews && (
+    <Card className={`gap-4 ${isLandscape ? 'flex-row items-center' : stacking}`}>
+      <View className="shrink grow items-center justify-center gap-1 rounded-control border border-dashed border-line bg-inset p-4">
+        {!hasNews && !isLandscape && (
           <View className="mb-3 h-22 w-22 items-center justify-center rounded-full bg-accent-tint">
             <Icon name="analyze" size={44} color="accent" />
           </View>
@@ -100,7 +103,12 @@ function Picker({ isOffline, refusal, run, chooseFiles }: AnalyzeScreenState): R
           {`${ACCEPTED_FORMATS},\n${ACCEPTED_SIZE}.\nOne file, or up to ${MAX_FILES} at a time.`}
         </Text>
       </View>
-      <Button label="Choose file" disabled={isOffline} onPress={chooseFiles} />
+      <Button
+        label="Choose file"
+        className={isLandscape ? 'grow' : ''}
+        disabled={isOffline}
+        onPress={chooseFiles}
+      />
     </Card>
   );
 }
@@ -113,7 +121,7 @@ function BatchSummary({ batch, run, isOffline, chooseFiles }: AnalyzeScreenState
     <Card testID="batch-summary" className="gap-3">
       <View className="gap-0.5">
         <Text aria-live="polite" variant="lead">
-          {isRunning ? 'Analyzing' : 'Finished'}
+          {!isRunning ? 'Finished' : isOffline ? 'Waiting' : 'Analyzing'}
         </Text>
         <Text tabular variant="subtitle" tone="secondary">
           {done} of {formatCount(total, 'file')} analyzed
