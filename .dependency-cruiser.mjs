@@ -45,6 +45,7 @@ export default {
     ...inOrder('backend', BACKEND_FOLDERS),
     { name: 'imports-resolve', severity: 'error', from: {}, to: { couldNotResolve: true } },
     forbid('source-imports-no-tests', '^(contract|backend|mobile)/', '^[^/]+/tests/'),
+    forbid('training-reaches-no-tests', '^training/', '^[^/]+/tests/', { reachable: true }),
 
     forbid('contract-stands-alone', '^contract/', '^(backend|mobile)/'),
     forbid('backend-knows-no-app', '^backend/', '^mobile/'),

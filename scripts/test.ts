@@ -43,7 +43,7 @@ const CHECKS: Record<string, () => boolean> = {
   lint: () => npx('eslint --max-warnings 0 .'),
   format: () => npx('prettier --check .'),
   types: () => npx('tsc') && npx('tsc', MOBILE),
-  imports: () => npx('depcruise contract backend mobile'),
+  imports: () => npx('depcruise contract backend mobile training'),
   backend: nodeTests,
   app: () => npx('jest', MOBILE),
   browser: () => runPlaywright([]),

@@ -89,3 +89,10 @@ export async function startServerProcess(
     },
   };
 }
+
+export async function withServer<Result>(
+  use: (server: ServerProcess) => Promise<Result>,
+): Promise<Result> {
+  const server = await startServerProcess();
+  return use(server).finally(() => server.stop());
+}
