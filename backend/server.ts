@@ -29,7 +29,7 @@ import { createRateCounts } from './services/rateCounts';
 import { openUploadFolder } from './services/uploadFolder';
 import { createStorage } from './storage';
 
-export interface RunningServer {
+interface RunningServer {
   address: string;
   close(): Promise<void>;
 }

@@ -9,7 +9,7 @@ export const ANALYZER_VERSION = 2;
 export const LOW_CONFIDENCE = 0.3;
 export const MAX_TRANSPOSE = 11;
 export const MAX_CAPO_FRET = 7;
-export const MIN_BPM = 20;
+const MIN_BPM = 20;
 export const MAX_BPM = 480;
 export const SYNC_PAGE_SIZE = 500;
 
@@ -97,5 +97,4 @@ export type SourceType = z.infer<typeof sourceTypeSchema>;
 export type Findings = z.infer<typeof findingsSchema>;
 export type Edits = z.infer<typeof editsSchema>;
 export type Analysis = z.infer<typeof analysisSchema>;
-export type Tombstone = z.infer<typeof tombstoneSchema>;
 export type ServerRecord = z.infer<typeof serverRecordSchema>;

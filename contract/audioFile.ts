@@ -4,7 +4,7 @@ export type AudioFormat = (typeof AUDIO_FORMATS)[number];
 /** Recorders and shops also save the five formats under these names. */
 const OTHER_EXTENSIONS = { wave: 'wav', oga: 'ogg', opus: 'ogg', m4b: 'm4a', mp4: 'm4a' } as const;
 
-export const FORMAT_BY_EXTENSION: ReadonlyMap<string, AudioFormat> = new Map([
+const FORMAT_BY_EXTENSION: ReadonlyMap<string, AudioFormat> = new Map([
   ...AUDIO_FORMATS.map((format) => [format, format] as const),
   ...Object.entries(OTHER_EXTENSIONS),
 ]);
@@ -35,13 +35,13 @@ export interface FileRefusal {
   detail: string;
 }
 
-export interface FileFacts {
+interface FileFacts {
   name: string;
   sizeBytes?: number | null;
   mimeType?: string | null;
 }
 
-export type FileCheck = { ok: true; format: AudioFormat } | ({ ok: false } & FileRefusal);
+type FileCheck = { ok: true; format: AudioFormat } | ({ ok: false } & FileRefusal);
 
 // Phones report audio under many types (M4A as video/mp4), so only these refuse a file.
 const PLAINLY_NOT_AUDIO = /^(image\/|text\/|application\/pdf)/i;

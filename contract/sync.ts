@@ -13,8 +13,8 @@ import {
 } from './analysis';
 import { timelineSchema } from './timeline';
 
-export type EditField = keyof Edits;
-export type EditTimes = Record<EditField, string>;
+type EditField = keyof Edits;
+type EditTimes = Record<EditField, string>;
 type Edited = Edits & Pick<Analysis, 'editedAt' | 'updatedAt'>;
 
 export const EDIT_FIELDS = editsSchema.keyof().options;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const MAX_TITLE_LENGTH = 80;
+const MAX_TITLE_LENGTH = 80;
 
 /** Control characters, line breaks, direction overrides and halves of a surrogate pair. */
 const DISRUPTIVE = /[\p{Cc}\p{Cs}\u2028\u2029\u202A-\u202E\u2066-\u2069]/gu;

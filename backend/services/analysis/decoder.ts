@@ -19,7 +19,7 @@ export interface Excerpt {
   seconds: number;
 }
 
-export interface Decoding {
+interface Decoding {
   /** Interleaved stereo at `SAMPLE_RATE`, from the time zero that a player shows. */
   blocks: AsyncIterable<Float32Array>;
   /** Known once the first block has come. */

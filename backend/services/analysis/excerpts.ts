@@ -9,7 +9,7 @@ export interface Job {
   createAnalyzer: () => Analyzer;
 }
 
-export interface ExcerptFindings extends Findings {
+interface ExcerptFindings extends Findings {
   analyzedSec: number;
   timeline: null;
 }

@@ -4,12 +4,12 @@ import { promisify } from 'node:util';
 
 import { BARE_FORMATS, type Source } from './source';
 
-export interface FfmpegArgs {
+interface FfmpegArgs {
   input: string[];
   output: string[];
 }
 
-export interface FfmpegRun {
+interface FfmpegRun {
   output: Readable;
   /** The start of what ffmpeg has logged, each line marked with its level. */
   log(): string;

@@ -5,7 +5,7 @@ import { fileURLToPath } from 'node:url';
 
 import { build, type Plugin, stop } from 'esbuild';
 
-export interface CompiledWorker {
+interface CompiledWorker {
   path: string;
   /** The file must stay while a pool may replace one of its threads. */
   remove(): Promise<void>;
