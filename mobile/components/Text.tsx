@@ -19,7 +19,7 @@ const VARIANT_CLASS = {
   caption: 'text-caption font-semibold',
 };
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANT_CLASS;
   tone?: Tone;
   /** Digits of equal width, for numbers that change in place. */

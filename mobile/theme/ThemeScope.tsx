@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { type Palette, PALETTES, type Scheme } from './palettes';
 
-export interface Theme {
+interface Theme {
   scheme: Scheme;
   /** For SVG, icons and animated views. Elsewhere use classes such as `bg-card`. */
   colors: Palette;

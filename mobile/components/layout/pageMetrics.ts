@@ -13,7 +13,7 @@ export function tabBarBottom(bottomInset: number): number {
   return Math.max(bottomInset, 12) + 4;
 }
 
-export interface PagePadding {
+interface PagePadding {
   paddingTop: number;
   paddingBottom: number;
   paddingLeft: number;

@@ -17,7 +17,7 @@ type Account = z.infer<typeof accountSchema>;
 /** The address is null once nothing of the account's is kept here. */
 const visitorsSchema = z.array(accountSchema.extend({ email: z.string().nullable() }));
 
-export interface SessionState {
+interface SessionState {
   session: Session | null;
   /** It outlasts a refused token, until the user signs in again or signs out. */
   account: Account | null;

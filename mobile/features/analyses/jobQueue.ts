@@ -41,7 +41,7 @@ export interface Lane {
  * Paces all that sends a file. It holds no list on disk: the rows say what is left to do, and are
  * queued again at launch. Only the server's Retry-After is stored.
  */
-export interface JobQueue extends Record<LaneName, Lane> {
+interface JobQueue extends Record<LaneName, Lane> {
   load(): Promise<void>;
   /** Ends any back-off, for when the connection is back. */
   wake(): void;

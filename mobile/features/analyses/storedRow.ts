@@ -78,7 +78,7 @@ const cursorSchema = z.object({
   isWhole: z.boolean(),
 });
 
-export type Cursor = z.infer<typeof cursorSchema>;
+type Cursor = z.infer<typeof cursorSchema>;
 export const NOTHING_PULLED: Cursor = { since: null, isWhole: false };
 
 export function syncCursor(storage: ValueStorage, ownerId: string): StoredValue<Cursor> {

@@ -10,7 +10,7 @@ import type { LocalAnalysis } from './localAnalysis';
 
 export type AudioOpener = (signal: AbortSignal) => Promise<OpenAudio>;
 
-export interface AudioSource {
+interface AudioSource {
   /** The audio on this device, or else the account's copy. It keeps its identity. */
   open: AudioOpener | null;
   /** What to say when `open` is null. */

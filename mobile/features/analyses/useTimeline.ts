@@ -16,7 +16,7 @@ export type TimelineState =
   | { status: 'failed'; retry: () => void };
 
 /** This device's copy, or else the account's, which is then kept. Null if neither can be had. */
-export async function loadTimeline(id: string, signal?: AbortSignal): Promise<Timeline | null> {
+async function loadTimeline(id: string, signal?: AbortSignal): Promise<Timeline | null> {
   const analysis = analysisStore.find(id);
   if (!analysis) return null;
   const local = await analysisStore.readTimeline(analysis);

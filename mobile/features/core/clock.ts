@@ -7,7 +7,7 @@ import { storedValue, type ValueStorage } from './storedValue';
 const TOLERANCE_MS = 2000;
 
 /** The device's clock, corrected by the server's. The correction is kept for offline launches. */
-export interface Clock {
+interface Clock {
   now(): number;
   load(): Promise<void>;
   noteServerTime(epochMs: number): void;

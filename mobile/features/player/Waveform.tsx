@@ -3,7 +3,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { type Ruler, secondsAt, xAt } from './ruler';
 
-export const WAVEFORM_HEIGHT = 28;
+const WAVEFORM_HEIGHT = 28;
 const STROKE = 2;
 const PITCH = 3.5;
 const PLAIN_STROKE = 6;

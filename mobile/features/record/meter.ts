@@ -1,7 +1,7 @@
 export const READING_INTERVAL_MS = 100;
 export const METER_BARS = 40;
 
-export type LevelVerdict = 'listening' | 'good' | 'quiet' | 'silent' | 'clipping';
+type LevelVerdict = 'listening' | 'good' | 'quiet' | 'silent' | 'clipping';
 
 export interface Meter {
   elapsedSec: number;

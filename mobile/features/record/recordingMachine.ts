@@ -24,7 +24,7 @@ export type RecordingEvent =
 /** `ask` is answered by allowed or refused, `start` by started or refused, `stop` by stopped. */
 export type Command = 'ask' | 'start' | 'stop';
 
-export interface Step {
+interface Step {
   state: RecordingState;
   command?: Command;
 }

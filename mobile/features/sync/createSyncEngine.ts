@@ -35,7 +35,7 @@ const AT_REST: SyncStatus = {
   isDeviceFull: false,
 };
 
-export interface SyncEngine {
+interface SyncEngine {
   status: StoreApi<SyncStatus>;
   /** Whatever is under way for the account before is abandoned. */
   setAccount(account: SyncAccount | null): void;

@@ -33,7 +33,7 @@ export function afterLoss(row: Row): Row {
  * What a row becomes when the server shows this record, which may come late. `sent` is the row that
  * it answers, if it answers a push.
  */
-export function afterRecord(row: Row, record: ServerRecord, ownerId: string, sent?: Row): Row {
+function afterRecord(row: Row, record: ServerRecord, ownerId: string, sent?: Row): Row {
   if (row.ownerId !== ownerId) return row;
   if (record.syncState === 'deleted') {
     return !isAnalysis(row) && row.changedAt === record.changedAt ? row : { ...record, ownerId };

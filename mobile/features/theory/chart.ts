@@ -6,7 +6,7 @@ import { type Chord, nameChord } from './chords';
 import { isSameKey, keyName, pitchClass } from './keys';
 
 /** What was heard and what the user has set, as an analysis holds them. */
-export interface ChartSettings {
+interface ChartSettings {
   keyTonic: number | null;
   keyMode: Key['mode'] | null;
   keyOverride: Key | null;

@@ -10,7 +10,7 @@ export interface ChordShare {
   share: number;
 }
 
-export interface ChordShares {
+interface ChordShares {
   /** The key's seven triads, each with its sevenths counted in. */
   diatonic: ChordShare[];
   /** The song's other chords, most played first, each in its usual form and its usual key. */

@@ -49,7 +49,7 @@ interface Press {
   lastString: number;
 }
 
-export interface GuitarShape {
+interface GuitarShape {
   /** By string: 0 is open and null is muted. */
   frets: (number | null)[];
   presses: Press[];

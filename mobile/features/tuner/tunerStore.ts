@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { type Reading, readPitch } from './reading';
 import { type InstrumentString, type TunerMode, type Tuning, TUNINGS } from './strings';
 
-export interface TunerState {
+interface TunerState {
   mode: TunerMode;
   tuning: Tuning;
   locked: InstrumentString | null;

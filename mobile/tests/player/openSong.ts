@@ -6,7 +6,7 @@ import { passTime, press, renderApp, screen } from '../support/renderApp';
 import { sampleAnalysis } from '../support/sampleAnalysis';
 
 export const SONG_URI = 'file:///document/audio/song.m4a';
-export const BAR_WIDTH = 180;
+const BAR_WIDTH = 180;
 
 export const song = () => livePlayers().at(-1);
 export const slider = (name = 'Position') => screen.getByRole('adjustable', { name });

@@ -1,4 +1,4 @@
-export interface ToneOptions {
+interface ToneOptions {
   seconds?: number;
   sampleRate?: number;
   /** The amplitude of each harmonic, fixed or as a function of time. */

@@ -1,5 +1,5 @@
 /** What every frame of one MPEG Layer III stream shares. */
-export interface Stream {
+interface Stream {
   isMpeg1: boolean;
   sampleRate: number;
 }

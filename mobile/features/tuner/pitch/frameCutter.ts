@@ -15,7 +15,7 @@ export interface Frame {
 }
 
 /** Calls `onFrame` for each frame that the samples complete. The frame is reused afterwards. */
-export type FrameCutter = (samples: Float32Array, onFrame: (frame: Frame) => void) => void;
+type FrameCutter = (samples: Float32Array, onFrame: (frame: Frame) => void) => void;
 
 export function rmsOf(samples: Float32Array): number {
   let sum = 0;

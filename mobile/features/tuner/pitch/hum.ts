@@ -34,7 +34,7 @@ function cancelHum({ withLead }: Frame, mainsHz: number, into: Float32Array): vo
 }
 
 /** The pitch of a frame as it is or without its hum, whichever is clearer or keeps `ringingHz`. */
-export type HumProofFinder = (frame: Frame, ringingHz: number | null) => number | null;
+type HumProofFinder = (frame: Frame, ringingHz: number | null) => number | null;
 
 /** Tries one mains frequency a frame, since trying both would cost half as much again. */
 export function createHumProofFinder(): HumProofFinder {

@@ -19,7 +19,7 @@ export interface Estimate {
 }
 
 /** The pitch of one frame, or null. `ringingHz` wins for as long as the frame bears it out. */
-export type PitchFinder = (frame: Float32Array, ringingHz: number | null) => Estimate | null;
+type PitchFinder = (frame: Float32Array, ringingHz: number | null) => Estimate | null;
 
 export function createPitchFinder(): PitchFinder {
   const detector = PitchDetector.forFloat32Array(FRAME_LENGTH);

@@ -2,10 +2,10 @@ import { isHumPitch } from './hum';
 import { centsBetween, isSameNote } from './notes';
 
 /** `likely` is a sound too new to judge, in a room that gives no reason to doubt it. */
-export type Standing = 'certain' | 'likely' | 'other';
+type Standing = 'certain' | 'likely' | 'other';
 
 /** Judges whether each frame's pitch is a string's, from how its sound has behaved so far. */
-export type StringGate = (hz: number | null, level: number) => Standing;
+type StringGate = (hz: number | null, level: number) => Standing;
 
 interface Moment {
   hz: number;
