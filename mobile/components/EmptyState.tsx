@@ -17,7 +17,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
   // On a low screen the icon would push the buttons under the tab bar.
   const isLow = useIsLandscapePhone();
   return (
-    <View className={`items-center gap-2 px-4 ${isLow ? 'py-2' : 'py-8'}`}>
+    <View className={`items-center gap-2 px-4 ${isLow ? 'py-5' : 'py-8'}`}>
       {!isLow && <Icon name={icon} size={52} color="faint" />}
       <Text
         role="heading"

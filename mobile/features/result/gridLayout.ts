@@ -1,5 +1,7 @@
 export const TILE_GAP = 8;
 const TILE_PADDING = 8;
+/** What a compact chord card saves by setting its text tight, so that four fit a 320-point phone. */
+const TIGHT_SAVING = 4;
 
 // The widest line of text that each size of tile holds, at normal text size.
 export const TEXT_WIDTH = { compact: 62, regular: 85.5, roomy: 104 };
@@ -35,7 +37,9 @@ export function chordGridLayout(
   const columns =
     !hasHeight && fits('regular', 7, width, textScale)
       ? 7
-      : ([4, 3, 2].find((count) => fits('compact', count, width, textScale)) ?? 1);
+      : ([4, 3, 2].find((count) =>
+          fits('compact', count, width + count * TIGHT_SAVING, textScale),
+        ) ?? 1);
   const sizes: CardSize[] = ['roomy', 'regular'];
   const size = sizes.find((wanted) => fits(wanted, columns, width, textScale)) ?? 'compact';
   return { columns, rows: CHORD_ROWS[columns], size };

@@ -27,9 +27,9 @@ const heightOf = ({ nativeEvent }: LayoutChangeEvent): number => nativeEvent.lay
 export function PanelPage(props: PanelPageProps): ReactElement {
   const { scroll, edges, summary, pinned, contentKey, children } = props;
   const { paddingLeft, paddingRight } = edges;
-  // The summary can fold only if the panel fills the page.
+  // The summary can fold only if the panel fills the page, also before it is measured afresh.
   const room = useStore(scroll.store, (state) =>
-    hasRoomUnderSummary(state) ? 0 : state.height - state.pinnedHeight,
+    hasRoomUnderSummary(state) ? 0 : state.height - (pinned ? state.pinnedHeight : 0),
   );
   // A panel never shrinks while it shows, or a page scrolled to its end would move under the finger.
   const [tallest, setTallest] = useState({ contentKey, height: 0 });

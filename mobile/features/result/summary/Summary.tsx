@@ -45,7 +45,7 @@ export function Summary({ result, onEdit }: SummaryProps): ReactElement {
   return (
     <Card flush>
       <View className="gap-3 px-4 py-3">
-        <View className="flex-row flex-wrap gap-x-3 gap-y-1">
+        <View className="flex-row flex-wrap gap-x-3 gap-y-2">
           <Finding
             label="Key"
             value={describeKey(key)}

@@ -54,7 +54,7 @@ export function ChordCard(props: ChordCardProps): ReactElement {
       aria-current={isLit || undefined}
       accessibilityState={{ selected: isLit }}
       accessibilityHint={shareText ? `${shareText} of the song` : undefined}
-      className={`items-center rounded-card border px-0.5 ${isTall ? 'py-3' : 'py-2'}`}
+      className={`items-center rounded-card border ${isTall ? 'py-3' : 'py-2'}`}
       // A tint alone is too near the light page to draw the card's edge.
       style={{
         backgroundColor: colors[isLit ? hue : (`${hue}-tint` as const)],
@@ -87,7 +87,7 @@ export function ChordCard(props: ChordCardProps): ReactElement {
         variant={isRoomy ? 'section' : 'caption'}
         numberOfLines={1}
         className="mt-1"
-        style={tinted}
+        style={[tinted, size === 'compact' && { letterSpacing: -0.4 * textScale }]}
       >
         {size === 'compact' || role === 'secondary dominant' ? short : role}
       </Text>
