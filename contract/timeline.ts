@@ -6,7 +6,7 @@ import { MAX_ANALYZED_SEC } from './audioFile';
 export const CHORD_QUALITIES = ['maj', 'min', '7', 'maj7', 'min7', 'dim'] as const;
 
 export const MAX_BEATS = (MAX_ANALYZED_SEC / 60) * MAX_BPM;
-export const MAX_BEATS_PER_BAR = 16;
+const MAX_BEATS_PER_BAR = 16;
 export const MAX_CHORDS = 6000;
 export const MAX_KEYS = 200;
 export const MAX_WAVEFORM_LEVELS = 1000;

@@ -82,7 +82,8 @@ def main() -> None:
     torch.manual_seed(seed)
     task = TASKS[options.task](Material(options.material, options.held_out_fold, seed))
     fit(task, options.steps)
-    torch.save(task.network.state_dict(), options.model.with_suffix(".pt"))
+    if isinstance(task, HarmonyTask):
+        task.fit_key_by_chords(options.steps // 30 + 3)
     export(task, options.model)
 
 

@@ -19,14 +19,14 @@ import {
 } from '../backend/dsp/networks';
 import { judge } from '../backend/dsp/verdict';
 import { ROOT, stopWith, succeeds } from '../scripts/setup/commands';
-import { printHeldOutFigures } from './evaluate';
+import { printGeneratedFigures, printHeldOutFigures } from './evaluate';
 import { LAYOUT } from './layout';
 import { createChance } from './material/chance';
 import type { Order } from './material/main';
 import { drawNoise, framesOf } from './material/sound';
 import { ensureInstruments, ensurePython, pythonProgram } from './setup';
 
-const STEPS: Record<keyof Networks, number> = { harmony: 8000, rhythm: 10_000 };
+const STEPS: Record<keyof Networks, number> = { harmony: 9000, rhythm: 10_000 };
 const TINY_STEPS = 5;
 const SHIPPED_MODELS = join(ROOT, 'backend', 'dsp', 'models');
 const WORK = join(ROOT, '.cache', 'fit');
@@ -129,12 +129,13 @@ if (flags.check) {
   checkPython();
   await fit(undefined);
   await tryTinyModels();
-} else if (flags.figures ? rooms : charts) {
+} else if (charts) {
   if (!flags.figures) {
     await fit({ music, rooms, charts });
     cpSync(MODELS, SHIPPED_MODELS, { recursive: true });
   }
   await printHeldOutFigures(music, rooms, SHIPPED_MODELS);
+  await printGeneratedFigures(charts, ensureInstruments(true)[0], SHIPPED_MODELS);
 } else {
-  stopWith('Usage: npm run fit -- MUSIC ROOMS CHARTS | --figures MUSIC ROOMS | --check');
+  stopWith('Usage: npm run fit -- [--figures] MUSIC ROOMS CHARTS | --check');
 }

@@ -10,7 +10,7 @@ import {
   STEPS_PER_FRAME,
 } from './frontEnd/grid';
 import { createPartialMeter, FINE_BINS, toPitches } from './frontEnd/partials';
-import { createTuningVotes, estimateTuning } from './frontEnd/tuning';
+import { createTuningVotes, estimateTuning, type Tuning } from './frontEnd/tuning';
 
 export { SAMPLE_RATE };
 
@@ -23,11 +23,11 @@ export interface Frames {
   levels: Float32Array;
   /** `PITCH_BINS` amplitudes a frame. */
   pitches: Float32Array;
-  tuningSemitones: number;
+  tuning: Tuning;
 }
 
 /** Turns mono samples into timed frames as they arrive, however they are chunked. */
-export interface FrontEnd {
+interface FrontEnd {
   push(samples: Float32Array): void;
   finish(): Frames;
 }
@@ -91,14 +91,14 @@ export function createFrontEnd(): FrontEnd {
       const levels = measureLevels(bands);
       const loud = loudLevel(levels);
       const gain = loud > SILENT_LEVEL ? 1 / loud : 0;
-      const tuningSemitones = estimateTuning(peakVotes, partials);
-      const pitches = toPitches(partials, tuningSemitones, gain);
+      const tuning = estimateTuning(peakVotes, partials);
+      const pitches = toPitches(partials, tuning.semitones, gain);
       return {
         seconds: sampleCount / SAMPLE_RATE,
         steps: joinSteps(bands, measureChanges(pitches), gain),
         levels: levels.map((level) => gain * level),
         pitches,
-        tuningSemitones,
+        tuning,
       };
     },
   };

@@ -18,7 +18,8 @@ export type Verdict = Findings & { timeline: Timeline };
 const WAVEFORM_LEVELS = 400;
 /** Past this tuning, in semitones, confidence fades: at 0.5 the key a semitone away fits as well. */
 const DOUBTFUL_TUNING = 0.43;
-export const V = { power: 2 };
+/** A flat voice can pass for held notes. But it has no beat, and keeps to no tuning. */
+const MIN_AGREEMENT_WITHOUT_BEAT = 0.3;
 
 const NO_KEY = {
   keyTonic: null,
@@ -40,12 +41,12 @@ function drawWaveform(levels: Float32Array): number[] {
 
 function confidenceOf(gap: number, tuningSemitones: number): number {
   const tunedness = Math.min(1, (0.5 - Math.abs(tuningSemitones)) / (0.5 - DOUBTFUL_TUNING)) ** 2;
-  return roundTo(tunedness * gap ** V.power, 3);
+  return roundTo(tunedness * gap, 3);
 }
 
 /** The beats give the tempo, the chords help to find the bars, and chords and keys change on both. */
 export async function judge(frames: Frames, networks: Networks): Promise<Verdict> {
-  const { seconds, levels, pitches, tuningSemitones } = frames;
+  const { seconds, levels, pitches, tuning } = frames;
   const { pulses, roughBpm } = await hearRhythm(frames, networks.rhythm);
   const candidates = roughBpm ? trackBeats(pulses, levels, roughBpm) : [];
   const tempo = measureTempo(candidates, seconds);
@@ -53,7 +54,9 @@ export async function judge(frames: Frames, networks: Networks): Promise<Verdict
   const bpm = tempo?.bpm ?? null;
   const waveform = drawWaveform(levels);
 
-  const harmony = await hearHarmony(frames, tempo?.isLoop ?? false, networks.harmony);
+  const mayBeMusic = tempo !== null || tuning.agreement > MIN_AGREEMENT_WITHOUT_BEAT;
+  const harmony =
+    mayBeMusic && (await hearHarmony(frames, tempo?.isLoop ?? false, networks.harmony));
   if (!harmony) {
     const beats = countBars(
       tracked,
@@ -80,9 +83,9 @@ export async function judge(frames: Frames, networks: Networks): Promise<Verdict
   return {
     keyTonic: main.key.tonic,
     keyMode: main.key.mode,
-    keyConfidence: confidenceOf(main.gap, tuningSemitones),
+    keyConfidence: confidenceOf(main.gap, tuning.semitones),
     runnerUpKey: { ...main.runnerUp },
-    tuningCents: roundTo(100 * tuningSemitones, 0),
+    tuningCents: roundTo(100 * tuning.semitones, 0),
     dominantNotes: rankNotes(pitches, harmony.keyWeights),
     bpm,
     timeline: { beats, chords: nameChords(harmony.chords, triads, slots), keys: spans, waveform },

@@ -18,6 +18,7 @@ NOTE_CHANNELS = 12
 OCTAVES = 7
 # The key hears the chords and little else, so that it cannot learn each recording by its sound.
 FREE_KEY_INPUTS = 5
+DOMINANT_SEVENTH = 2
 
 
 def _fourier_basis() -> Tensor:
@@ -92,6 +93,10 @@ def _by_class(x: Tensor) -> Tensor:
     return x.permute(2, 3, 1, 0).flatten(2)
 
 
+def _loudness(pitches: Tensor) -> Tensor:
+    return torch.tanh(1.5 * pitches.square().sum(2).sqrt())
+
+
 class KeyBranch(nn.Module):
     """Hears each frame in the light of the whole window, at half the frame rate."""
 
@@ -117,9 +122,34 @@ class KeyBranch(nn.Module):
         return scores, F.interpolate(weights[None], scale_factor=2.0)[0]
 
 
+class KeyByChords(nn.Module):
+    """A second opinion on a window's key, from the share of each chord alone.
+
+    The key branch learns its few hundred real songs by heart. These 72 weights cannot.
+    """
+
+    def __init__(self, layout: Layout) -> None:
+        super().__init__()
+        triads = torch.tensor(layout.triad_of_quality)
+        names = torch.arange(len(triads))
+        self.kinds = torch.stack([triads == 0, triads == 1, names == DOMINANT_SEVENTH]).float()
+        self.weight = nn.Parameter(torch.zeros(2, 3 * 12))
+
+    def shares(self, pitches: Tensor, chords: Tensor, pitchedness: Tensor) -> Tensor:
+        """For each tonic, the shares of the major, minor and seventh chords above it."""
+        weights = (_loudness(pitches) * torch.sigmoid(pitchedness))[..., None]
+        mean = (chords.softmax(2) * weights).sum(1) / (weights.sum(1) + 1e-3)
+        roots = 4 * (self.kinds @ mean[:, :-1].reshape(chords.shape[0], -1, 12)).sqrt()
+        above = (torch.arange(12)[:, None] + torch.arange(12)) % 12
+        return roots[..., above].transpose(1, 2).flatten(2)
+
+    def forward(self, shares: Tensor) -> Tensor:
+        return F.linear(shares, self.weight).transpose(1, 2).flatten(1)
+
+
 class HarmonyNetwork(nn.Module):
     input_names = ("pitches", "isLoop")
-    output_names = ("chords", "keys", "keyWeights", "pitchedness")
+    output_names = ("chords", "keys", "keyWeights", "pitchedness", "keysByChords")
 
     def __init__(self, layout: Layout) -> None:
         super().__init__()
@@ -130,8 +160,9 @@ class HarmonyNetwork(nn.Module):
         self.heads = AlongTime(CHANNELS, self.qualities + FREE_KEY_INPUTS + 2, gain=0.5)
         self.key = KeyBranch(self.qualities + FREE_KEY_INPUTS + 5)
         self.key_to_chords = AcrossIntervals(2, self.qualities, gain=0.1)
+        self.key_by_chords = KeyByChords(layout)
 
-    def forward(self, pitches: Tensor, is_loop: Tensor) -> tuple[Tensor, Tensor, Tensor, Tensor]:
+    def forward(self, pitches: Tensor, is_loop: Tensor) -> tuple[Tensor, ...]:
         """Takes [batch, frames, bins]. Gives each frame's logits, and its weight for the key."""
         batch, frames, _ = pitches.shape
         level = pitches.square().sum(2, keepdim=True).sqrt()
@@ -159,8 +190,13 @@ class HarmonyNetwork(nn.Module):
             F.dropout(torch.tanh(free), 0.2, self.training),
             0.3 * form.expand(12, 2, batch, frames),
         ]
-        keys, weights = self.key(torch.cat(heard, 1), torch.tanh(1.5 * level[..., 0]))
+        keys, weights = self.key(torch.cat(heard, 1), _loudness(pitches))
 
         key_chances = _by_class(keys).detach().softmax(2).view(batch, frames, 2, 12)
         in_key = self.key_to_chords(3 * key_chances.permute(3, 2, 0, 1))
-        return chord_logits(on_roots + in_key), _by_class(keys), weights, pitchedness
+        chords = chord_logits(on_roots + in_key)
+        # A loop's few chords fit a key and its relative alike, so there only their order can tell.
+        second = self.key_by_chords(self.key_by_chords.shares(pitches, chords, pitchedness)) * (
+            1 - is_loop[:, None]
+        )
+        return chords, _by_class(keys), weights, pitchedness, second[:, None].expand(-1, frames, -1)

@@ -17,6 +17,7 @@ SHARES: dict[str, float] = {
     "chord": 1, "non-music": 3.5,
 }  # fmt: skip
 DISTRACTIONS: dict[str, float] = {"real drums": 2, "drums": 1, "non-music": 2}
+SONG_SHARES: dict[str, float] = {"real song": 5, "real song in a room": 3, "scores": 1, "song": 2}
 BATCH_FRAMES = 1700
 SHORTEST_CROP_SEC = 5
 # Some labels are wrong. This chance, added to the right key's, caps their pull.
@@ -46,8 +47,8 @@ class HarmonyTask:
         triad_of = torch.tensor([*triads, -1])
         self.same_triad = (triad_of[:, None] == triad_of).float()
 
-    def batches(self) -> Iterator[Batch]:
-        return self.material.batches(self._draw_crop, BATCH_FRAMES, 2)
+    def batches(self, shares: dict[str, float] = SHARES) -> Iterator[Batch]:
+        return self.material.batches(lambda: self._draw_crop(shares), BATCH_FRAMES, 2)
 
     def inputs(self, batch: Batch) -> tuple[Tensor, ...]:
         return batch["input"], batch["is_loop"]
@@ -87,9 +88,9 @@ class HarmonyTask:
             : self.layout.window_frames
         ], is_loop
 
-    def _draw_crop(self) -> Arrays:
+    def _draw_crop(self, shares: dict[str, float]) -> Arrays:
         material, random = self.material, self.material.random
-        example = material.draw(SHARES)
+        example = material.draw(shares)
         labels = example.labels
         times, is_loop = self._draw_times(example)
         rows = (
@@ -137,7 +138,7 @@ class HarmonyTask:
         }
 
     def losses(self, batch: Batch) -> dict[str, Tensor]:
-        chords, keys, weights, pitchedness = self.network(*self.inputs(batch))
+        chords, keys, weights, pitchedness, _ = self.network(*self.inputs(batch))
         chances = chords.softmax(2)
         exact = chances.gather(2, batch["chords"][..., None])[..., 0]
         triad = (chances * self.same_triad[batch["chords"]]).sum(2)
@@ -165,3 +166,25 @@ class HarmonyTask:
             "pitched": 0.3
             * F.binary_cross_entropy_with_logits(mean_pitchedness, is_pitched, knows_pitched),
         }
+
+    def fit_key_by_chords(self, batch_count: int) -> None:
+        """Fits the second opinion on the key, now that the chords that it hears are final."""
+        second = self.network.eval().key_by_chords
+        heard, labels = [], []
+        with torch.no_grad():
+            for _, batch in zip(range(batch_count), self.batches(SONG_SHARES), strict=False):
+                chords, _, _, pitchedness, _ = self.network(*self.inputs(batch))
+                has_key = batch["has_one_key"] > 0
+                heard.append(second.shares(batch["input"], chords, pitchedness)[has_key])
+                labels.append(batch["keys"][has_key, 0])
+        shares, keys = torch.cat(heard), torch.cat(labels)
+        optimizer = torch.optim.LBFGS(second.parameters(), max_iter=60)
+
+        def loss() -> Tensor:
+            optimizer.zero_grad()
+            miss = -(second(shares).softmax(1) * keys).sum(1).log().mean()
+            total: Tensor = miss + 0.004 * second.weight.square().sum()
+            total.backward()
+            return total
+
+        optimizer.step(loss)

@@ -1,13 +1,6 @@
 import type { Chord } from '../../bench/harte';
 import type { Chance } from './chance';
-import {
-  beatsPerBarOf,
-  drawHits,
-  type Groove,
-  type Hit,
-  type Pattern,
-  stepsPerBeatOf,
-} from './grooves';
+import { beatsPerBarOf, drawHits, type Groove, type Hit, stepsPerBeatOf } from './grooves';
 import type { Bar, Sheet } from './sheet';
 
 export interface Note {
@@ -46,7 +39,6 @@ export const SYNTHS = [
   4, 5, 7, 8, 10, 11, 12, 45, 46, 62, 63, 80, 81, 81, 84, 87, 90, 98, 105, 108,
 ];
 const BASSES = [32, 32, 33, 33, 34, 35, 36, 38, 38, 39, 87];
-const KITS = [0, 0, 8, 16, 24, 25, 25, 32, 40];
 
 // A bar's pattern is put together from a first beat and later ones, so it fits any meter.
 // prettier-ignore
@@ -125,7 +117,7 @@ const isSame = (a: Chord | null, b: Chord | null): boolean =>
   JSON.stringify(a) === JSON.stringify(b);
 
 /** The first note of a pitch class from `lowest` up. */
-export const placeFrom = (lowest: number, pitchClass: number): number =>
+const placeFrom = (lowest: number, pitchClass: number): number =>
   lowest + ((((pitchClass - lowest) % 12) + 12) % 12);
 
 /** A bar's first beat is stressed most, and notes between the beats least. */
@@ -282,68 +274,4 @@ export function playBass(band: Band): Part {
     },
   );
   return { program: chance.pick(BASSES), notes };
-}
-
-// General MIDI percussion notes.
-const DRUMS = {
-  kicks: [35, 36],
-  snares: [38, 38, 40, 39, 37],
-  hats: [42, 42, 42, 44, 46, 51, 69, 70, 54],
-  toms: [50, 48, 47, 45, 43, 41],
-  hand: [56, 60, 61, 62, 63, 64, 67, 75, 76, 77],
-  crash: 49,
-};
-
-export function playDrums(band: Band): Part {
-  const { sheet, groove, chance } = band;
-  const twoBars = (pattern: Pattern): Hit[][] => [0, 1].map(() => drawHits(pattern, chance));
-  const voices = [
-    { pitch: chance.pick(DRUMS.kicks), force: 0.9, bars: twoBars(groove.kick), share: 0.93 },
-    { pitch: chance.pick(DRUMS.snares), force: 0.85, bars: twoBars(groove.snare), share: 0.9 },
-    {
-      pitch: chance.pick(DRUMS.hats),
-      force: chance.between(0.4, 0.9),
-      bars: twoBars(chance.pick(groove.hats)),
-      share: 0.92,
-    },
-    ...[0, 1].map(() => ({
-      pitch: chance.pick(DRUMS.hand),
-      force: 0.6,
-      bars: [drawFigure('busy', band)],
-      share: 0.15,
-    })),
-  ].filter(({ share }) => chance.happens(share));
-  const fillChance = chance.pick([0, 0.5, 0.9]);
-  const steps = stepsPerBeatOf(groove);
-  const notes: Note[] = [];
-  let start = 0;
-  sheet.bars.forEach(({ chords: { length } }, bar) => {
-    const strike = (at: number, pitch: number, force: number): void => {
-      if (at < length) notes.push({ at: start + at, beats: 0.2, pitch, force });
-    };
-    for (const { pitch, force, bars } of voices) {
-      for (const { at } of bars[bar % bars.length])
-        strike(at, pitch, at % 1 === 0 ? force : 0.75 * force);
-    }
-    if (bar % 4 === 0 && chance.happens(fillChance / 2)) strike(0, DRUMS.crash, 0.7);
-    if (bar % 4 === 3 && chance.happens(fillChance)) {
-      for (let step = 0; step < steps; step++)
-        strike(length - 1 + step / steps, chance.pick(DRUMS.toms), 0.7);
-    }
-    start += length;
-  });
-  return { program: chance.pick(KITS), notes, isDrums: true };
-}
-
-export function playClick({ sheet, chance }: Band): Part {
-  const pitch = chance.pick([37, 56, 75, 76, 77]);
-  const weakForce = chance.pick([0.9, 0.9, 0.6]);
-  const forces = sheet.bars.flatMap(({ chords }) =>
-    chords.map((_, beat) => (beat === 0 ? 0.9 : weakForce)),
-  );
-  return {
-    program: 0,
-    isDrums: true,
-    notes: forces.map((force, at) => ({ at, beats: 0.1, pitch, force })),
-  };
 }

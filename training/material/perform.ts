@@ -138,7 +138,7 @@ function toMidi(events: TimedEvent[], endSec: number): Uint8Array {
   return Uint8Array.from(writeMidi({ header, tracks: [track] }));
 }
 
-export interface Performance {
+interface Performance {
   samples: Float32Array;
   labels: Labels;
 }

@@ -1,6 +1,7 @@
 import type { Mode } from '@key-and-tempo/contract';
 
 import type { Chance } from './chance';
+import { playClick, playDrums } from './drums';
 import { beatsPerBarOf, type Groove, GROOVES, stepsPerBeatOf } from './grooves';
 import { playMelody, VOICES } from './melody';
 import {
@@ -13,8 +14,6 @@ import {
   PIANOS,
   playBass,
   playChords,
-  playClick,
-  playDrums,
   SYNTHS,
 } from './parts';
 import { drawSheet, type Idiom } from './progressions';

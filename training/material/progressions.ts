@@ -104,7 +104,7 @@ const SEVENTH_CHANCES: Record<Idiom, number[]> = {
   blues: [1],
 };
 
-export interface SheetOrder {
+interface SheetOrder {
   idiom: Idiom;
   mode: Mode;
   beatsPerBar: number;

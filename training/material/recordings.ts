@@ -8,7 +8,8 @@ import { decode, resample } from './sound';
 /** Whether each altered copy of a clip goes through a room. */
 const COPIES_IN_ROOMS = [false, true, true, true];
 
-export const isDrumLoop = ({ kind, genre }: Clip): boolean => kind === 'loop' && /drum/.test(genre);
+const isDrumLoop = ({ kind, genre }: Clip): boolean =>
+  kind === 'loop' && /drum|percussion/.test(genre);
 
 /** Loops and the guitar takes start on a bar line and keep to a click, so their tempo gives beats. */
 function beatsByTempo({ kind, bpm }: Clip, seconds: number): LabeledBeat[] | undefined {

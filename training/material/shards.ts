@@ -11,17 +11,17 @@ import { examplesOfClip } from './recordings';
 import { type Rooms, throughAnyRoom, withReverb } from './rooms';
 import type { Sheet } from './sheet';
 
-export interface Sources {
+interface Sources {
   clips: Clip[];
   rooms: Rooms;
   charts: Sheet[];
   soundFonts: string[];
 }
 
-export type Kind = keyof typeof COMPOSERS | 'non-music' | 'clips';
+type Kind = keyof typeof COMPOSERS | 'non-music' | 'clips';
 
 /** A batch of examples that one process makes. Its name seeds it. */
-export interface Shard {
+interface Shard {
   kind: Kind;
   index: number;
   size: number;

@@ -9,7 +9,7 @@ const BACKWARD = 1;
  * An in-place real FFT. The spectrum is laid out as [DC, Nyquist, re1, im1, re2, im2, …], and
  * `backward` after `forward` scales by the size.
  */
-export interface RealFft {
+interface RealFft {
   /** A view of WASM memory. Ask again after creating another size, which may move it. */
   buffer(): Float32Array;
   forward(): void;

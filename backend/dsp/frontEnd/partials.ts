@@ -54,7 +54,7 @@ function locatePeaks(spectrum: Float32Array): number {
 }
 
 /** Hears of a peak that stands clear of the spectrum around it, by its MIDI note with a fraction. */
-export type ClearPeakListener = (note: number, weight: number) => void;
+type ClearPeakListener = (note: number, weight: number) => void;
 
 function placePeaks(count: number, powers: Float32Array, onClearPeak: ClearPeakListener): void {
   for (let peak = 0; peak < count; peak++) {

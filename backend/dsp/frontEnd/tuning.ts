@@ -6,14 +6,20 @@ const LOWEST_CLEAR_NOTE = 45;
 /** Fine bins with less than this share of a frame's strongest belong to no cluster. */
 const CLUSTER_FLOOR = 0.02;
 /** In fine bins: the space between a vibrato's sidebands, and the width of a wide vibrato. */
-const CLUSTER = { gap: 3, width: 11 };
+const CLUSTER = { gap: 5, width: 14 };
 const MIN_CLUSTER_AGREEMENT = 0.5;
 
+export interface Tuning {
+  /** From A4 = 440 Hz, -0.5 to 0.5. */
+  semitones: number;
+  /** 1 if all notes lie on that grid of semitones, and near 0 if they lie anywhere. */
+  agreement: number;
+}
+
 /** The circular mean of notes' offsets from equal temperament. */
-export interface TuningVotes {
+interface TuningVotes {
   add(note: number, weight: number): void;
-  /** `agreement` is 1 if all notes lie on one grid of semitones, and near 0 if they lie anywhere. */
-  result(): { semitones: number; agreement: number };
+  result(): Tuning;
 }
 
 export function createTuningVotes(): TuningVotes {
@@ -55,11 +61,11 @@ function voteByClusters(powers: Float32Array, votes: TuningVotes): void {
 }
 
 /**
- * The offset from A4 = 440 Hz in semitones, from -0.5 to 0.5. Single peaks tell it most exactly. But
- * a wide vibrato dwells at its two extremes, which puts the peaks between the notes, so where the
- * centers of the peaks' clusters agree on another tuning, they are believed.
+ * Single peaks tell the tuning most exactly. But a wide vibrato dwells at its two extremes, which
+ * puts the peaks between the notes, so where the centers of the peaks' clusters agree on another
+ * tuning, they are believed.
  */
-export function estimateTuning(peakVotes: TuningVotes, frames: Rows): number {
+export function estimateTuning(peakVotes: TuningVotes, frames: Rows): Tuning {
   const clusterVotes = createTuningVotes();
   for (let frame = 0; frame < frames.count(); frame++) {
     voteByClusters(frames.at(frame), clusterVotes);
@@ -68,5 +74,6 @@ export function estimateTuning(peakVotes: TuningVotes, frames: Rows): number {
   const differ = Math.cos(2 * Math.PI * (byPeaks.semitones - byClusters.semitones)) < 0.5;
   const isVibrato =
     differ && byClusters.agreement > Math.max(MIN_CLUSTER_AGREEMENT, byPeaks.agreement);
-  return (isVibrato ? byClusters : byPeaks).semitones;
+  const { semitones } = isVibrato ? byClusters : byPeaks;
+  return { semitones, agreement: Math.max(byPeaks.agreement, byClusters.agreement) };
 }

@@ -15,8 +15,9 @@ const TRIAD_OF_CLASS = Uint8Array.from({ length: CHORD_CLASSES }, (_, chord) =>
 );
 
 /** In seconds times log odds. */
-export const CHANGE_COSTS = { bar: 0.2, beat: 0.5, offbeat: 1, free: 0.6 };
-export const C = { floor: 0.01, none: 0.5 };
+const CHANGE_COSTS = { bar: 0.2, beat: 0.5, offbeat: 1, free: 0.6 };
+/** Caps what one wrong frame can cost. */
+const LEAST_CHANCE = 0.01;
 
 /** For each frame, the chance of each triad and of none. */
 export function toTriads(chords: Float32Array): Float32Array {
@@ -48,10 +49,7 @@ export function measureChordChanges(triads: Float32Array, beatSecs: number[]): n
 }
 
 export function nameChords(chords: Float32Array, triads: Float32Array, slots: Slot[]): ChordSpan[] {
-  const scores = new Float32Array(triads.length);
-  for (let at = 0; at < scores.length; at++) {
-    scores[at] = Math.log(C.floor + triads[at] * (at % TRIAD_CLASSES === NO_TRIAD ? C.none : 1));
-  }
+  const scores = triads.map((chance) => Math.log(LEAST_CHANCE + chance));
   return bestRuns(slots, scores, TRIAD_CLASSES, CHANGE_COSTS).map(({ column, ...span }) => {
     if (column === NO_TRIAD) return { ...span, root: null, quality: null };
     const sums = sumOver(chords, CHORD_CLASSES, span);

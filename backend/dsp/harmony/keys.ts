@@ -6,9 +6,14 @@ import type { HarmonyHearing } from './hearing';
 import { type KeyMatch, matchProfiles, toChroma } from './profiles';
 import { bestRuns, type Slot, type Span, sumOver } from './slots';
 
-export const K = { cost: 5, near: 60, far: 16, floor: 0.02, sharp: 0.6 };
+// Evidence is in seconds times log odds. A second of plain music gives about 4.
+const LEAST_CHANCE = 0.02;
+const CHANGE_COSTS = { bar: 5, beat: 6, offbeat: 7, free: 5 };
+const NEEDED_EVIDENCE = { toNeighbor: 110, toOther: 35 };
+/** A song that comes back to a key has more often only leaned away from it. */
+const RETURN_FACTOR = 1.5;
 
-export interface KeyVerdict {
+interface KeyVerdict {
   /** The key that lasts longest. */
   main: KeyMatch;
   spans: KeySpan[];
@@ -32,7 +37,7 @@ function toEvidence({ keys, keyWeights }: HarmonyHearing): Float32Array {
   keyWeights.forEach((weight, frame) => {
     const row = softmax(evidence.subarray(frame * KEYS.length, (frame + 1) * KEYS.length));
     for (let key = 0; key < row.length; key++)
-      row[key] = (weight / usualWeight) * Math.log(K.floor + row[key]);
+      row[key] = (weight / usualWeight) * Math.log(LEAST_CHANCE + row[key]);
   });
   return evidence;
 }
@@ -49,25 +54,31 @@ function join(a: Passage, b: Passage): Passage {
 }
 
 /** Below 1, two passages are better heard as one. */
-function strengthOfChange(a: Passage, b: Passage): number {
+function strengthOfChange(a: Passage, b: Passage, all: Passage[]): number {
   const both = join(a, b);
   const gain = a.sums[a.best] + b.sums[b.best] - both.sums[both.best];
-  return gain / (areNeighbors(KEYS[a.best], KEYS[b.best]) ? K.near : K.far);
+  const comesBack = ({ best }: Passage): boolean =>
+    all.filter((other) => other.best === best).length > 1;
+  const needed = areNeighbors(KEYS[a.best], KEYS[b.best])
+    ? NEEDED_EVIDENCE.toNeighbor
+    : NEEDED_EVIDENCE.toOther;
+  return gain / needed / (comesBack(a) || comesBack(b) ? RETURN_FACTOR : 1);
 }
 
 /** Finds each place where the key may change, then undoes the weakest until all are sure. */
 function findPassages(hearing: HarmonyHearing, slots: Slot[]): Passage[] {
   const evidence = toEvidence(hearing);
-  const costs = { bar: K.cost, beat: K.cost + 1, offbeat: K.cost + 2, free: K.cost };
-  const passages = bestRuns(slots, evidence, KEYS.length, costs).map(({ column, ...span }) => ({
-    ...span,
-    sums: sumOver(evidence, KEYS.length, span),
-    best: column,
-  }));
+  const passages = bestRuns(slots, evidence, KEYS.length, CHANGE_COSTS).map(
+    ({ column, ...span }) => ({
+      ...span,
+      sums: sumOver(evidence, KEYS.length, span),
+      best: column,
+    }),
+  );
   while (passages.length > 1) {
     const strengths = passages
       .slice(1)
-      .map((passage, index) => strengthOfChange(passages[index], passage));
+      .map((passage, index) => strengthOfChange(passages[index], passage, passages));
     const weakest = strengths.indexOf(Math.min(...strengths));
     if (strengths[weakest] >= 1) break;
     passages.splice(weakest, 2, join(passages[weakest], passages[weakest + 1]));
@@ -76,15 +87,15 @@ function findPassages(hearing: HarmonyHearing, slots: Slot[]): Passage[] {
 }
 
 export function decideKeys(hearing: HarmonyHearing, slots: Slot[]): KeyVerdict {
-  const { keys, keyWeights } = hearing;
-  const weighted = keys.map((logit, at) => logit * keyWeights[Math.floor(at / KEYS.length)]);
+  const { keyVotes, keyWeights } = hearing;
+  const weighted = keyVotes.map((logit, at) => logit * keyWeights[Math.floor(at / KEYS.length)]);
   const sounding = keyWeights.map((weight) => Number(weight > 0));
   const totalOf = (values: Float32Array, spans: Span[]): number =>
     sumOf(spans.map((span) => sumOver(values, 1, span)[0]));
 
   function matchOver(spans: Span[]): KeyMatch {
     const sums = spans.map((span) => sumOver(weighted, KEYS.length, span));
-    const weight = totalOf(keyWeights, spans) / K.sharp;
+    const weight = totalOf(keyWeights, spans);
     const logits = Float32Array.from(KEYS, (_, key) => sumOf(sums.map((sum) => sum[key])) / weight);
     return matchProfiles(toChroma(softmax(logits)));
   }

@@ -3,10 +3,13 @@ import type { Key } from '@key-and-tempo/contract';
 import { meanOf, sumOf } from '../numbers';
 import { KEYS } from './classes';
 
-/** From the tonic up: the tonic, the rest of its triad, the rest of the scale, and other notes. */
+/**
+ * From the tonic up. A key is about equally like its relative, its parallel and its neighbors, so
+ * that the music picks the runner-up.
+ */
 const PROFILES = {
-  major: [6, 0, 1, 0, 3, 1, 0, 3, 0, 1, 0, 1],
-  minor: [6, 0, 1, 3, 0, 1, 0, 3, 1, 0, 1, 0],
+  major: [9, 0, 3, 0, 4, 3, 0, 4, 0, 3, 0, 3],
+  minor: [9, 0, 3, 4, 0, 3, 0, 4, 3, 0, 3, 0],
 };
 
 /** The values less their mean, scaled to a length of 1. */
@@ -24,17 +27,20 @@ const KEY_PROFILES = KEYS.map(({ tonic, mode }) =>
   ),
 );
 
-/** The model's chroma vector: the weight that each pitch class is expected to have in the key. */
+/** The model's chroma vector: the weight that each pitch class has in the likely keys. */
 export function toChroma(keyChances: Float32Array): number[] {
+  // Squared, so that many unlikely keys cannot together outweigh the likeliest.
+  const greatest = Math.max(...keyChances);
+  const weights = keyChances.map((chance) => chance ** 2 / greatest);
   return Array.from({ length: 12 }, (_, pitchClass) =>
-    sumOf(KEY_PROFILES.map((profile, key) => keyChances[key] * profile[pitchClass])),
+    sumOf(KEY_PROFILES.map((profile, key) => weights[key] * profile[pitchClass])),
   );
 }
 
 export interface KeyMatch {
   key: Key;
   runnerUp: Key;
-  /** The gap between their correlations, as a share of the widest that these two keys can have. */
+  /** The gap between their correlations, normalized to run from 0 to 1. */
   gap: number;
 }
 
@@ -46,6 +52,8 @@ export function matchProfiles(chroma: number[]): KeyMatch {
     index,
     correlation: dot(profile, unit),
   })).sort((a, b) => b.correlation - a.correlation);
-  const gap = (best.correlation - second.correlation) / (1 - dot(best.profile, second.profile));
+  // Like keys can never be far apart, and a correlation hides how flat a doubtful vector is.
+  const scale = dot(chroma, unit) / (1 - dot(best.profile, second.profile));
+  const gap = scale * (best.correlation - second.correlation);
   return { key: KEYS[best.index], runnerUp: KEYS[second.index], gap: Math.min(1, gap) };
 }

@@ -10,13 +10,17 @@ const METERS = [
   { length: 5, cost: 0.15 },
   { length: 7, cost: 0.15 },
 ];
-export const B = { short: 11, change: 2.5 };
+/** In log odds. */
+const SHORT_BAR_COST = 11;
+const CHORD_CHANGE_GAIN = 2.5;
 
 /** Viterbi over the places in a bar. At a cost, a bar may end early. */
 function countIn(length: number, evidence: number[]): { score: number; places: number[] } {
   let scores = new Array<number>(length).fill(0);
   const beforeDownbeat = evidence.map((gain) => {
-    const endings = scores.map((score, place) => score - (place === length - 1 ? 0 : B.short));
+    const endings = scores.map(
+      (score, place) => score - (place === length - 1 ? 0 : SHORT_BAR_COST),
+    );
     const last = indexOfMax(endings);
     scores = [endings[last] + gain, ...scores.slice(0, -1)];
     return last;
@@ -33,7 +37,7 @@ function countIn(length: number, evidence: number[]): { score: number; places: n
 export function countBars(beats: TrackedBeat[], chordChanges: number[]): Beat[] {
   const evidence = beats.map(({ strength, downbeatStrength }, index) => {
     const chance = Math.min(0.98, (downbeatStrength + 0.01) / (strength + 0.04));
-    return Math.log(chance / (1 - chance)) + B.change * chordChanges[index];
+    return Math.log(chance / (1 - chance)) + CHORD_CHANGE_GAIN * chordChanges[index];
   });
   const counts = METERS.map(({ length }) => countIn(length, evidence));
   const { places } =

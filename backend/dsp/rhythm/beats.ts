@@ -8,7 +8,16 @@ export interface TrackedBeat {
   downbeatStrength: number;
 }
 
-export const T = { sway: 0.015, cap: 5, pull: 40, floor: 0.04, down: 0.7, range: 1.35, faint: 0.1 };
+/** Intervals may be this many times longer or shorter than the tempo's, at a rising cost. */
+const PACE_RANGE = 1.35;
+const PACE_COST = 40;
+/** How much one interval usually differs from the last, as a share, and the most that a change costs. */
+const SWAY = 0.015;
+const JUMP_COST = 5;
+/** Where the network pulses at twice the tempo, its downbeats tell which pulses are the beats. */
+const DOWNBEAT_SHARE = 0.7;
+const LEAST_CHANCE = 0.04;
+const FAINT_CHANCE = 0.1;
 /** The chance of a beat at which placing one neither gains nor loses. */
 const NEUTRAL_CHANCE = 0.25;
 const PULSE_REACH = 3;
@@ -19,17 +28,18 @@ const LONGEST_BREAK_SEC = 4;
 
 /** Viterbi over each step and the interval that led to it, so that the tempo may drift smoothly. */
 function bestSteps(gains: Float32Array, period: number): number[] {
-  const shortest = Math.round(period / T.range);
-  const count = Math.round(period * T.range) - shortest + 1;
-  const sway = 0.7 + T.sway * period;
-  const reach = Math.ceil(sway * Math.sqrt(2 * T.cap));
+  const shortest = Math.round(period / PACE_RANGE);
+  const count = Math.round(period * PACE_RANGE) - shortest + 1;
+  // Rounding to steps alone makes intervals differ.
+  const sway = 0.7 + SWAY * period;
+  const reach = Math.ceil(sway * Math.sqrt(2 * JUMP_COST));
   const changeCosts = Float32Array.from(
     { length: reach },
     (_, change) => 0.5 * (change / sway) ** 2,
   );
   const intervalCosts = Float32Array.from(
     { length: count },
-    (_, index) => T.pull * Math.log((shortest + index) / period) ** 2,
+    (_, index) => PACE_COST * Math.log((shortest + index) / period) ** 2,
   );
   const scores = new Float32Array(gains.length * count);
   const earlier = new Uint8Array(scores.length);
@@ -42,7 +52,7 @@ function bestSteps(gains: Float32Array, period: number): number[] {
       if (last >= 0) {
         // Any jump is open at a fixed cost, as after an edit or a held note.
         let from = bestAt[last];
-        best = scores[last * count + from] - T.cap;
+        best = scores[last * count + from] - JUMP_COST;
         for (
           let other = Math.max(0, index - reach + 1);
           other < Math.min(count, index + reach);
@@ -90,8 +100,8 @@ function whileMusicPlays(beats: TrackedBeat[], levels: Float32Array): TrackedBea
     return levels.subarray(step, step + 4).some((level) => level > SILENT_LEVEL);
   };
   const heard = beats.flatMap((beat, index) => (sounds(beat) ? index : []));
-  const first = heard.findIndex((index) => beats[index].strength > T.faint);
-  const last = heard.findLastIndex((index) => beats[index].strength > T.faint);
+  const first = heard.findIndex((index) => beats[index].strength > FAINT_CHANCE);
+  const last = heard.findLastIndex((index) => beats[index].strength > FAINT_CHANCE);
   return heard.slice(first, last + 1).flatMap((index, place, kept) => {
     const next = kept[place + 1] ?? index + 1;
     const isPause = beats[next - 1].sec - beats[index].sec > LONGEST_BREAK_SEC;
@@ -107,8 +117,8 @@ export function trackBeats(
 ): TrackedBeat[] {
   const gains = new Float32Array(levels.length);
   for (let step = 0; step < gains.length; step++) {
-    const chance = sigmoid(pulses[2 * step]) + T.down * sigmoid(pulses[2 * step + 1]);
-    gains[step] = levels[step] > 0 ? Math.log((chance + T.floor) / NEUTRAL_CHANCE) : 0;
+    const chance = sigmoid(pulses[2 * step]) + DOWNBEAT_SHARE * sigmoid(pulses[2 * step + 1]);
+    gains[step] = levels[step] > 0 ? Math.log((chance + LEAST_CHANCE) / NEUTRAL_CHANCE) : 0;
   }
   const beats = bestSteps(gains, (60 * STEPS_PER_SEC) / roughBpm).map((step) => ({
     sec: exactStep(pulses, step) / STEPS_PER_SEC,

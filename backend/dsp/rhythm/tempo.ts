@@ -16,7 +16,7 @@ const LONGEST_LOOP_SEC = 29;
 /** MP3 and AAC encoders pad a file by up to this much. */
 const PADDING_SEC = { least: -0.02, most: 0.15 };
 
-export interface Tempo {
+interface Tempo {
   /** With one decimal. */
   bpm: number;
   /** Whether the audio is short, and 2, 4, 8… bars long. */

@@ -56,7 +56,7 @@ export function synthesizeVoice(key: Key, vibratoCents: number, sampleRate: numb
   const noteSec = 0.7;
   const track = createTrack(TUNE.length * noteSec + 1, sampleRate);
   TUNE.forEach((step, index) => {
-    const midi = 55 + key.tonic + SCALES[key.mode][step];
+    const midi = 55 + ((key.tonic + 5) % 12) + SCALES[key.mode][step];
     let phase = 0;
     track.add(index * noteSec, noteSec, (time) => {
       const swing = (vibratoCents / 100) * Math.sin(2 * Math.PI * 5.6 * time);

@@ -1,6 +1,6 @@
 import { seededRandom } from './synth';
 
-export type NoiseColour = 'white' | 'pink' | 'brown';
+type NoiseColour = 'white' | 'pink' | 'brown';
 
 /** Each low-pass stage as [how closely it follows its input, gain]. Three stages approximate pink. */
 // prettier-ignore

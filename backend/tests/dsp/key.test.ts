@@ -68,6 +68,20 @@ describe('key of music', () => {
     assert.deepEqual(new Set(strongest), new Set([4, 11]));
   });
 
+  it('has its relative as the runner-up where the chords fit both', async () => {
+    const chords = [
+      [0, 4, 7],
+      [7, 11, 14],
+      [9, 12, 16],
+      [5, 9, 12],
+    ];
+    const findings = await hear(song(B_FLAT_MAJOR, { chords, seconds: 34 }));
+    assert.deepEqual(
+      [keyOf(findings), findings.runnerUpKey],
+      [B_FLAT_MAJOR, { tonic: 7, mode: 'minor' }],
+    );
+  });
+
   const chordPlayers: Record<
     string,
     (track: ReturnType<typeof createTrack>, midi: number) => void
