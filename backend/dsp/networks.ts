@@ -14,7 +14,10 @@ export interface Networks {
 export type ModelReader = (fileName: string) => Promise<Uint8Array>;
 
 /** Each network is the mean of a few fits. Each of those never heard one fold of the music. */
-export const HELD_OUT_FOLDS: Record<keyof Networks, number[]> = { harmony: [3, 5], rhythm: [1, 3] };
+export const HELD_OUT_FOLDS: Record<keyof Networks, number[]> = {
+  harmony: [3, 4, 5],
+  rhythm: [1, 3],
+};
 
 export const modelFileName = (name: keyof Networks, fold: number): string => `${name}-${fold}.onnx`;
 
