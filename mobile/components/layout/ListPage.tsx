@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useRef } from 'react';
-import { Platform, View } from 'react-native';
+import { type ReactElement, type ReactNode, useLayoutEffect, useRef } from 'react';
+import { Platform, View, type ViewProps } from 'react-native';
 
 import { Separator } from '../Group';
 import { Text } from '../Text';
@@ -13,6 +13,19 @@ const COLUMN = 'w-full max-w-[640px] self-center';
 const FOLLOW_NEW_ROWS = { disabled: true };
 /** FlashList's default on phones. A browser's is twice that, and a search redraws all those rows. */
 const DRAW_DISTANCE = 250;
+
+/**
+ * A row's size can be reported after a search has removed or reused the row. FlashList throws on
+ * the old index, so the report goes to the row as it is now, if it is still there.
+ */
+function RowFrame({ onLayout, ...props }: ViewProps): ReactElement {
+  const report = useRef(onLayout);
+  useLayoutEffect(() => {
+    report.current = onLayout;
+    return () => void (report.current = undefined);
+  }, [onLayout]);
+  return <View {...props} onLayout={(event) => report.current?.(event)} />;
+}
 
 /** A page that draws only the rows in view. Each row is wrapped in a `ListCell`. */
 export function ListPage<Item>({
@@ -29,6 +42,7 @@ export function ListPage<Item>({
           contentContainerStyle={padding}
           progressViewOffset={padding.paddingTop}
           maintainVisibleContentPosition={FOLLOW_NEW_ROWS}
+          CellRendererComponent={RowFrame}
           drawDistance={DRAW_DISTANCE}
           keyboardShouldPersistTaps="handled"
           // In a browser any scroll counts as a drag, also the one that a shorter list causes.
