@@ -25,8 +25,8 @@ export const modelFileName = (name: keyof Networks, fold: number): string => `${
 const MOST_WINDOWS_FOR_ALL_FITS = 3;
 const FITS_IN_A_TURN: Record<keyof Networks, number> = { harmony: 2, rhythm: 1 };
 
-// Each analysis has a thread of its own already.
-const OPTIONS: InferenceSession.SessionOptions = { intraOpNumThreads: 1 };
+// Windows are too small to gain from more threads, and an arena for each fit costs 15 MB a worker.
+const OPTIONS: InferenceSession.SessionOptions = { intraOpNumThreads: 1, enableCpuMemArena: false };
 
 function meanOfOutputs(outputs: Tensor[]): Float32Array {
   const mean = new Float32Array(outputs[0].size);

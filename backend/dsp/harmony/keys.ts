@@ -9,7 +9,7 @@ import { bestRuns, type Slot, type Span, sumOver } from './slots';
 // Evidence is in seconds times log odds. A second of plain music gives about 4.
 const LEAST_CHANCE = 0.02;
 const CHANGE_COSTS = { bar: 5, beat: 6, offbeat: 7, free: 5 };
-const NEEDED_EVIDENCE = { toNeighbor: 110, toOther: 35 };
+const NEEDED_EVIDENCE = { toNeighbor: 140, toOther: 35 };
 /** A song that comes back to a key has more often only leaned away from it. */
 const RETURN_FACTOR = 1.5;
 
